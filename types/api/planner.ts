@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { overwhelmLevelSchema, plannedStepSchema } from '@/types/plan';
+import { stepIdSchema } from '@/types/records';
+
+/** Idempotent per `photoId` and `level`. The response is a `Plan` with only the steps to add. */
+export const planRequestSchema = z.object({
+  photoId: z.uuid(),
+  level: overwhelmLevelSchema,
+  /** Texts of the steps already planned from this photo. They count towards the level's total. */
+  existingSteps: z.array(plannedStepSchema.shape.text).max(100),
+});
+export type PlanRequest = z.infer<typeof planRequestSchema>;
+
+/** Idempotent per `stepId`, `attempt` and `step.text`. */
+export const splitRequestSchema = z.object({
+  stepId: stepIdSchema,
+  attempt: z.int().min(0),
+  step: plannedStepSchema,
+  /** Texts of the steps that this one was split from, outermost first. */
+  ancestorSteps: z.array(plannedStepSchema.shape.text).max(2),
+});
+export type SplitRequest = z.infer<typeof splitRequestSchema>;
+
+export const splitResponseSchema = z.object({ steps: z.array(plannedStepSchema).min(2).max(3) });

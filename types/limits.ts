@@ -1,0 +1,10 @@
+// Kept apart from the schemas so that screens can read a limit without loading zod.
+export const MAX_STEP_TEXT_LENGTH = 140;
+export const MAX_ZONE_LENGTH = 40;
+export const MAX_STEP_MINUTES = 60;
+export const MAX_TAG_LENGTH = 24;
+export const MAX_TAG_COUNT = 8;
+export const MAX_PHOTO_EDGE_PIXELS = 1600;
+export const THUMBNAIL_EDGE_PIXELS = 480;
+export const MAX_SESSIONS_PER_SYNC = 50;
+export const SIGN_IN_CODE_LENGTH = 6;
