@@ -4,7 +4,7 @@ import type { CrashReporter } from '@/services/interfaces/crashReporter';
 
 import type * as CrashlyticsReporterModule from './crashlyticsReporter';
 
-/** Call once, at launch. A build without Firebase's config files discards its reports. */
+/** Call once, before the app renders. A build without Firebase's config files discards reports. */
 export function createCrashReporter(): CrashReporter {
   if (!Constants.expoConfig?.extra?.isFirebaseConfigured) return { reportError: () => {} };
 

@@ -1,9 +1,11 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 // @ts-expect-error The `promise` package has no declarations for this entry point.
 import polyfillRejectionTracking from 'promise/setimmediate/rejection-tracking';
+import { AppRegistry } from 'react-native';
 
 import type { CrashReporter } from '@/services/interfaces/crashReporter';
 
+import { FatalErrorBoundary } from './FatalErrorBoundary';
 import { redactError } from './redactError';
 
 declare const HermesInternal: {
@@ -14,7 +16,7 @@ declare const HermesInternal: {
 };
 
 function replaceGlobalErrorHandler(reporter: CrashReporter): void {
-  // Firebase's handler turns its argument into a native crash (see firebase.json).
+  // Firebase's handler records its argument and exits the process, whatever `isFatal` is.
   const firebaseHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
     if (isFatal) firebaseHandler(redactError(error), isFatal);
@@ -41,6 +43,7 @@ export function createCrashlyticsReporter(): CrashReporter {
   if (crashlytics.isCrashlyticsCollectionEnabled) {
     replaceGlobalErrorHandler(reporter);
     replaceRejectionHandler(reporter);
+    AppRegistry.setWrapperComponentProvider(() => FatalErrorBoundary);
   }
   return reporter;
 }

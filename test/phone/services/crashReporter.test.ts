@@ -1,5 +1,4 @@
 // Firebase's JavaScript runs unmodified, with its global handlers. Only its native modules are faked.
-jest.unmock('@react-native-firebase/crashlytics');
 
 const USER_CONTENT = 'Fold the towel in the bedroom for user@example.com';
 const originalGlobalHandler = ErrorUtils.getGlobalHandler();
@@ -31,12 +30,15 @@ function launchReporter({ isFirebaseConfigured = true, isCollectionEnabled = tru
   jest.resetModules();
   jest.doMock('expo-constants', () => ({ expoConfig: { extra: { isFirebaseConfigured } } }));
   const nativeModules = isFirebaseConfigured ? createNativeModules(isCollectionEnabled) : {};
-  Object.assign(jest.requireActual('react-native').NativeModules, nativeModules);
+  const { AppRegistry, NativeModules } = jest.requireActual('react-native');
+  Object.assign(NativeModules, nativeModules);
+  const setWrapperProvider = jest.spyOn(AppRegistry, 'setWrapperComponentProvider');
   const reactNativeHandler = jest.fn();
   ErrorUtils.setGlobalHandler(reactNativeHandler);
 
   const reporter = jest.requireActual('@/services/phone/crashReporter').createCrashReporter();
-  return { reporter, reactNativeHandler, crashlytics: nativeModules.NativeRNFBTurboCrashlytics };
+  const crashlytics = nativeModules.NativeRNFBTurboCrashlytics;
+  return { reporter, reactNativeHandler, setWrapperProvider, crashlytics };
 }
 
 async function throwUncaught(value, { isFatal }) {
@@ -95,6 +97,12 @@ describe('in a release build with Firebase', () => {
     await throwUncaught(new RangeError(USER_CONTENT), { isFatal: true });
 
     expect(reactNativeHandler).not.toHaveBeenCalled();
+  });
+
+  test('FatalErrorBoundary wraps the root component', () => {
+    const [getWrapperComponent] = launchReporter().setWrapperProvider.mock.lastCall;
+
+    expect(getWrapperComponent().name).toBe('FatalErrorBoundary');
   });
 
   test('a thrown string is not written to the Crashlytics log', async () => {
