@@ -8,7 +8,7 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 const APP_ID = process.env.APP_ID || 'app.smidge';
 const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
-const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
+const PASSKEY_RP_ID = process.env.PASSKEY_RP_ID;
 
 const BRAND_NAVY = '#081A51';
 
@@ -90,7 +90,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // iPad multitasking requires every orientation.
     requireFullScreen: true,
-    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
+    associatedDomains: PASSKEY_RP_ID ? [`webcredentials:${PASSKEY_RP_ID}`] : undefined,
     googleServicesFile: isFirebaseConfigured ? FIREBASE_FILES.ios : undefined,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
