@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@/rules/settings';
 import type { Account, Settings } from '@/types/account';
 import type { Session, SessionSummary } from '@/types/session';
 
@@ -18,6 +19,8 @@ export type StoreState = {
   loadedSessions: Record<string, Session | null>;
   /** Tags, most recently used first. */
   recentTags: string[];
+  /** Incremented when a photo is downloaded. A view that got no URI can then ask again. */
+  photoDownloadCount: number;
   /** True if the last request failed to reach the API. */
   isOffline: boolean;
   /** True from a first sign-in on this device until the last page has been pulled. */
@@ -26,3 +29,18 @@ export type StoreState = {
   /** True while a change exists only in memory because the device refused to write it. */
   hasStorageError: boolean;
 };
+
+/** The part of the state that belongs to an account, while there is none. */
+export const EMPTY_ACCOUNT_STATE = {
+  account: null,
+  settings: DEFAULT_SETTINGS,
+  fuzz: 0,
+  recentSessions: [],
+  allSessions: null,
+  loadedSessions: {},
+  recentTags: [],
+  photoDownloadCount: 0,
+  isInitialSyncPending: false,
+  hasUnsyncedChanges: false,
+  hasStorageError: false,
+} satisfies Partial<StoreState>;

@@ -1,0 +1,28 @@
+import { setPhoto } from '@/rules/edits/sessionEdits';
+
+import type { PhotoActions } from './actions';
+import type { StoreContext } from './dependencies';
+import type { SessionEditor } from './sessionEditor';
+
+export function createPhotoActions(
+  { photoFiles }: StoreContext,
+  { getRuntime, editSessionWithPhoto }: SessionEditor,
+): PhotoActions {
+  return {
+    async savePhoto(sessionId, kind, preparedPhoto) {
+      await editSessionWithPhoto(sessionId, preparedPhoto, (photo) => setPhoto(kind, photo));
+      getRuntime()?.engine.planNow(sessionId);
+    },
+
+    async resolvePhotoUri(sessionId, photoId, size) {
+      const runtime = getRuntime();
+      if (!runtime) return null;
+      const key = { userId: runtime.replica.userId, photoId, size };
+      const uri = await photoFiles.getPhotoUri(key);
+      if (uri) return uri;
+      // The background download retries a failure, and reports it if it is unexpected.
+      await runtime.engine.downloadPhoto(sessionId, photoId, size).catch(() => undefined);
+      return photoFiles.getPhotoUri(key);
+    },
+  };
+}

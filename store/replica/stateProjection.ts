@@ -1,0 +1,37 @@
+import { buildSettings } from '@/rules/settings';
+import type { AccountEntries, LocalSession } from '@/storage/formats';
+import { buildSessionView } from '@/storage/localSession';
+import type { StoreState } from '@/store/state';
+
+import { reuseFields, reuseItems, reuseValue } from './structuralSharing';
+
+export function projectAccountEntries(
+  previous: StoreState,
+  { account, settings, home, sync }: AccountEntries,
+): Partial<StoreState> {
+  return {
+    account,
+    settings: reuseValue(previous.settings, buildSettings(settings.records)),
+    // The server's total stands in until every FuzzEvent has arrived.
+    fuzz: sync.isInitialSyncPending ? Math.max(home.fuzz, account.fuzz) : home.fuzz,
+    recentSessions: reuseItems(previous.recentSessions, home.recentSessions),
+    recentTags: reuseValue(previous.recentTags, home.recentTags),
+    isInitialSyncPending: sync.isInitialSyncPending,
+    hasUnsyncedChanges: home.hasDirtySessions || settings.dirtyNames.length > 0,
+  };
+}
+
+export function projectLoadedSessions(
+  previous: StoreState['loadedSessions'],
+  sessions: LocalSession[],
+): StoreState['loadedSessions'] {
+  let loadedSessions = previous;
+  for (const session of sessions) {
+    const previousView = previous[session.id];
+    const builtView = buildSessionView(session);
+    const steps = reuseItems(previousView?.steps ?? [], builtView?.steps ?? []);
+    const view = builtView && reuseFields(previousView, { ...builtView, steps });
+    if (view !== previousView) loadedSessions = { ...loadedSessions, [session.id]: view };
+  }
+  return loadedSessions;
+}

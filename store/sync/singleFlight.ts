@@ -1,0 +1,9 @@
+/** Concurrent calls with the same key share one run of `operation`. */
+export function createSingleFlight<Result>() {
+  const promisesByKey = new Map<string, Promise<Result>>();
+  return function runOnce(key: string, operation: () => Promise<Result>): Promise<Result> {
+    const promise = promisesByKey.get(key) ?? operation().finally(() => promisesByKey.delete(key));
+    promisesByKey.set(key, promise);
+    return promise;
+  };
+}
