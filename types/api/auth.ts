@@ -26,5 +26,6 @@ export const passkeyVerificationSchema = z.object({
   challengeId: z.uuid(),
   credential: webAuthnJsonSchema,
 });
+export type PasskeyVerification = z.infer<typeof passkeyVerificationSchema>;
 
 export const passkeyListSchema = z.object({ passkeys: z.array(passkeySchema) });
