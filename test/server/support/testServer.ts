@@ -22,7 +22,10 @@ export function generateEmail() {
 }
 
 /** The real API on a loopback port, with its own database, photo directory and SMTP inbox. */
-export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
+export async function startTestServer({
+  logLevel = 'warn',
+  ...overrides
+}: Partial<ServerOptions> & { logLevel?: string } = {}) {
   const databaseUrl = overrides.databaseUrl ?? (await createTestDatabase());
   const photoDirectory = await mkdtemp(join(tmpdir(), 'smidge-photos-'));
   const inbox = await startInbox();
@@ -36,7 +39,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 
   const logLines: string[] = [];
   const routes: { method: string; url: string }[] = [];
-  const app = createApp({ logLevel: 'warn', logStream: { write: (line) => logLines.push(line) } });
+  const app = createApp({ logLevel, logStream: { write: (line) => logLines.push(line) } });
   app.addHook('onRoute', ({ method, url }) => {
     routes.push({ method: String(method), url });
   });
