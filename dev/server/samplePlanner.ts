@@ -1,8 +1,7 @@
 import { isTinyStep, STEP_COUNT_BY_LEVEL } from '@/rules/overwhelmLevels';
+import { buildSplit } from '@/rules/planning/buildSplit';
 import { sortSteps } from '@/rules/stepOrder';
-import { normalizeText } from '@/rules/text';
 import type { Planner } from '@/server/planner/planner';
-import { MAX_STEP_TEXT_LENGTH } from '@/types/limits';
 import type { PlannedStep } from '@/types/plan';
 
 const SAMPLE_NOTICE = 'These are sample steps. They don’t come from your photo.';
@@ -29,12 +28,6 @@ const SAMPLE_STEPS: PlannedStep[] = [
   { zone: 'Floor', effort: 'deep', minutes: 20, text: 'Sweep the kitchen floor' },
 ];
 
-const CHILD_PREFIXES_BY_DEPTH = [
-  ['Get ready', 'Have a go'],
-  ['Make a start', 'Finish off'],
-  ['Ten seconds only', 'Ten seconds more'],
-];
-
 export const samplePlanner: Planner = {
   async createPlan({ level, existingSteps }) {
     const stepCount = Math.max(STEP_COUNT_BY_LEVEL[level].target - existingSteps.length, 0);
@@ -44,13 +37,7 @@ export const samplePlanner: Planner = {
     return { scene: 'mess', steps: sortSteps(steps), notice: SAMPLE_NOTICE };
   },
 
-  async splitStep({ step, ancestorSteps }) {
-    const rootText = ancestorSteps[0] ?? step.text;
-    return (CHILD_PREFIXES_BY_DEPTH[ancestorSteps.length] ?? []).map((prefix) => ({
-      text: normalizeText(`${prefix}: ${rootText}`, MAX_STEP_TEXT_LENGTH),
-      zone: step.zone,
-      effort: 'quick',
-      minutes: Math.ceil(step.minutes / 2),
-    }));
+  async splitStep(input) {
+    return buildSplit([], input);
   },
 };
