@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+
+import type { Services } from '@/services/interfaces/services';
+
+import { useRequiredContext } from './useRequiredContext';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,1 @@
+export const ROOM_SIZE = { width: 900, height: 1200 };
