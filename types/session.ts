@@ -12,6 +12,9 @@ export type PhotoSize = 'full' | 'thumbnail';
 
 export type Photo = { photoId: string; width: number; height: number; cameraZoom: number };
 
+/** A photo as the camera or the library produced it. */
+export type SourcePhoto = { uri: string; cameraZoom: number };
+
 /** Upright JPEG files in the cache, within the size limits and without metadata. */
 export type PreparedPhoto = Omit<Photo, 'photoId'> & { uri: string; thumbnailUri: string };
 

@@ -1,0 +1,20 @@
+import { useServices } from '@/context/ServicesContext';
+import { useActions } from '@/context/StoreContext';
+import { preparePhoto } from '@/services/preparePhoto';
+import type { PhotoKind } from '@/types/records';
+import type { SourcePhoto } from '@/types/session';
+
+export function useSavePhoto() {
+  const actions = useActions();
+  const { photoCache } = useServices();
+
+  return async function savePhoto(
+    sessionId: string,
+    kind: PhotoKind,
+    source: SourcePhoto,
+    aspectRatio?: number,
+  ) {
+    await actions.savePhoto(sessionId, kind, await preparePhoto(source, aspectRatio));
+    photoCache.clearCachedPhotos();
+  };
+}

@@ -1,0 +1,15 @@
+import { Directory, Paths } from 'expo-file-system';
+
+import type { PhotoCache } from '@/services/interfaces/photoCache';
+
+/** The output directories of expo-camera, expo-image-picker and expo-image-manipulator. */
+const DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
+export const phonePhotoCache: PhotoCache = {
+  clearCachedPhotos() {
+    for (const name of DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
+};

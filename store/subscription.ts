@@ -1,0 +1,24 @@
+import { canStartSession } from '@/rules/entitlement';
+import type { Billing, StoreEntitlement } from '@/services/interfaces/billing';
+
+import type { AppStore } from './createAppStore';
+
+/** Has the server verify the store's receipt. Resolves true if the account can start sessions. */
+export async function submitReceipt(
+  { api, actions }: AppStore,
+  { receipt }: StoreEntitlement,
+): Promise<boolean> {
+  if (receipt === null) return false;
+  const account = await api.submitPurchase(receipt);
+  actions.updateAccount(account);
+  return canStartSession(account.entitlement);
+}
+
+/** Reports a renewal, or a purchase whose receipt never reached the server. */
+export async function reconcileEntitlement(store: AppStore, billing: Billing): Promise<void> {
+  const storeEntitlement = await billing.getEntitlement();
+  const { account } = store.state.getState();
+  if (account && account.entitlement.status !== storeEntitlement.status) {
+    await submitReceipt(store, storeEntitlement);
+  }
+}
