@@ -48,6 +48,11 @@ export function isStepIdUsed(records: SessionRecords, stepId: string): boolean {
   return `step:${stepId}` in records;
 }
 
+/** A tombstone is permanent, so a step whose deletion is undone returns under this id. */
+export function getRestoredStepId(stepId: string): string {
+  return `${stepId}~`;
+}
+
 export function isStepDone(records: SessionRecords, stepId: string): boolean {
   return findRecord(records, 'tick', stepId)?.reversed === false;
 }

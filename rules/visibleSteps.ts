@@ -1,9 +1,23 @@
 import type { SessionRecords, StepRecord } from '@/types/records';
 import type { Step } from '@/types/session';
 
-import { findCurrentPlan, findPhotoId, findRecord, isStepDone, listRecords } from './records';
+import {
+  findCurrentPlan,
+  findPhotoId,
+  findRecord,
+  getRestoredStepId,
+  isStepDone,
+  isStepIdUsed,
+  listRecords,
+} from './records';
 
 export const MAX_SPLIT_DEPTH = 3;
+
+function findStepOrRestored(records: SessionRecords, stepId: string): StepRecord | undefined {
+  if (!isStepIdUsed(records, stepId)) return undefined;
+  const step = findRecord(records, 'step', stepId);
+  return step ?? findStepOrRestored(records, getRestoredStepId(stepId));
+}
 
 /** The steps that `step` was split from, outermost first, followed by `step` itself. */
 export function getStepPath(records: SessionRecords, step: StepRecord): StepRecord[] {
@@ -11,7 +25,7 @@ export function getStepPath(records: SessionRecords, step: StepRecord): StepReco
   let current = step;
   // The length bound also ends a parent cycle in malformed records.
   while (current.parent && path.length <= MAX_SPLIT_DEPTH) {
-    const parent = findRecord(records, 'step', current.parent.stepId);
+    const parent = findStepOrRestored(records, current.parent.stepId);
     if (!parent) break;
     path.unshift(parent);
     current = parent;

@@ -1,6 +1,6 @@
 import { isTinyStep, STEP_COUNT_BY_LEVEL } from '@/rules/overwhelmLevels';
 import { findCurrentPlan, findRecord } from '@/rules/records';
-import { hasUserWork } from '@/rules/visibleSteps';
+import { hasUserWork, listVisibleSubtree } from '@/rules/visibleSteps';
 import type { OverwhelmLevel } from '@/types/plan';
 import type { RecordDraft, SessionRecords, StepRecord } from '@/types/records';
 
@@ -25,10 +25,15 @@ export function setOverwhelmLevel(records: SessionRecords, level: OverwhelmLevel
   const untouchedSteps = plannedSteps.filter((step) => !hasUserWork(records, step.stepId));
   const touchedCount = plannedSteps.length - untouchedSteps.length;
   const plannedLevel = findCurrentPlan(records)?.level ?? level;
+  // Less never adds a step, and never keeps only a split step whose children were all deleted.
+  const candidates =
+    level < session.overwhelmLevel
+      ? untouchedSteps.filter((step) => listVisibleSubtree(records, step.stepId).length > 0)
+      : untouchedSteps;
   const selectedSteps =
     level >= plannedLevel
-      ? untouchedSteps
-      : selectSteps(untouchedSteps, STEP_COUNT_BY_LEVEL[level].target - touchedCount, level);
+      ? candidates
+      : selectSteps(candidates, STEP_COUNT_BY_LEVEL[level].target - touchedCount, level);
 
   const drafts: RecordDraft[] = [{ ...session, overwhelmLevel: level }];
   for (const step of untouchedSteps) {

@@ -6,6 +6,7 @@ import {
   isStepIdUsed,
   listRecords,
 } from '@/rules/records';
+import { hasBonus } from '@/rules/rewards';
 import { getNextOrder, sortSteps } from '@/rules/stepOrder';
 import { hasUserWork } from '@/rules/visibleSteps';
 import type { PlanRequest } from '@/types/api/planner';
@@ -27,6 +28,8 @@ export function getPendingPlanRequest(records: SessionRecords): PlanRequest | nu
   const level = findRecord(records, 'session')?.overwhelmLevel;
   const photoId = findPhotoId(records, 'before');
   if (!level || !photoId) return null;
+  // Steps that arrived after completion would reopen the session and reverse its bonus.
+  if (hasBonus(records)) return null;
 
   const plan = findCurrentPlan(records);
   if (plan && (plan.level >= level || plan.scene !== 'mess')) return null;

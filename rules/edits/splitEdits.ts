@@ -1,4 +1,4 @@
-import { findRecord, isStepIdUsed } from '@/rules/records';
+import { findRecord, isStepDone, isStepIdUsed } from '@/rules/records';
 import { getStepPath, MAX_SPLIT_DEPTH } from '@/rules/visibleSteps';
 import type { SplitRequest } from '@/types/api/planner';
 import type { PlannedStep } from '@/types/plan';
@@ -26,14 +26,17 @@ export function getSplitRequest(records: SessionRecords, stepId: string): SplitR
   return { stepId, attempt, step: { text, zone, effort, minutes }, ancestorSteps };
 }
 
-/** Children inherit the parent's zone, are quick, and take no longer than the parent. */
+/**
+ * Children inherit the parent's zone, are quick, and take no longer than the parent. Has no effect
+ * if the parent was deleted or ticked during the request.
+ */
 export function splitStep(
   records: SessionRecords,
   { stepId, attempt }: SplitRequest,
   children: PlannedStep[],
 ): RecordDraft[] {
   const parent = findRecord(records, 'step', stepId);
-  if (!parent) return [];
+  if (!parent || isStepDone(records, stepId)) return [];
   const split: RecordDraft = { type: 'split', stepId, attempt };
   if (isStepIdUsed(records, getChildStepId(stepId, attempt, 0))) return [split];
 

@@ -1,5 +1,5 @@
 // Each function returns the drafts of one user action, for `applyDrafts`.
-import { findRecord, isStepDone } from '@/rules/records';
+import { findRecord, getRestoredStepId, isStepDone } from '@/rules/records';
 import { getNextOrder } from '@/rules/stepOrder';
 import { normalizeText } from '@/rules/text';
 import { MAX_STEP_TEXT_LENGTH } from '@/types/limits';
@@ -53,11 +53,11 @@ export function deleteStep(records: SessionRecords, stepId: string, now: number)
   return [...setStepDone(records, stepId, false, now), { type: 'step_tombstone', stepId }];
 }
 
-/** Undoes `deleteStep`. A tombstone is permanent, so the step returns under a derived id. */
+/** Undoes `deleteStep`. */
 export function restoreStep(recordsBeforeDeletion: SessionRecords, stepId: string): RecordDraft[] {
   const step = findRecord(recordsBeforeDeletion, 'step', stepId);
   if (!step) return [];
   const tick = findRecord(recordsBeforeDeletion, 'tick', stepId);
   const restored = tick && !tick.reversed ? [step, tick] : [step];
-  return restored.map((record) => ({ ...record, stepId: `${stepId}~` }));
+  return restored.map((record) => ({ ...record, stepId: getRestoredStepId(stepId) }));
 }
