@@ -14,6 +14,7 @@ export function createSessionIndex(storage: KeyValueStorage, keyPrefix: string) 
   // Insertion order determines a row's segment. Rows are never removed.
   const rowsById = new Map<string, IndexRow>();
   let manifest: IndexManifest = { segmentCount: 0, staleSessionIds: [] };
+  let hasDeletedSummary = false;
 
   async function writeManifest(nextManifest: IndexManifest): Promise<void> {
     await writeEntry(storage, manifestKey, nextManifest);
@@ -55,12 +56,16 @@ export function createSessionIndex(storage: KeyValueStorage, keyPrefix: string) 
 
     /** `row` must describe the session as it is stored. */
     setRow(row: IndexRow): void {
+      if (rowsById.get(row.id)?.summary && !row.summary) hasDeletedSummary = true;
       rowsById.set(row.id, row);
     },
 
-    /** Rewrites the segments of the stale sessions once there are enough to slow a launch. */
+    /**
+     * Rewrites the segments of the stale sessions once there are enough to slow a launch, or if a
+     * segment may still hold the tags of a deleted session.
+     */
     async compactSegments(): Promise<void> {
-      if (manifest.staleSessionIds.length <= MAX_STALE_SESSION_COUNT) return;
+      if (manifest.staleSessionIds.length <= MAX_STALE_SESSION_COUNT && !hasDeletedSummary) return;
       const staleIds = new Set(manifest.staleSessionIds);
       const rows = [...rowsById.values()];
       const segmentCount = Math.ceil(rows.length / ROWS_PER_SEGMENT);
@@ -72,6 +77,7 @@ export function createSessionIndex(storage: KeyValueStorage, keyPrefix: string) 
         }
       }
       await writeManifest({ segmentCount, staleSessionIds: [] });
+      hasDeletedSummary = false;
     },
   };
 }

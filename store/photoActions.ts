@@ -6,12 +6,16 @@ import type { SessionEditor } from './sessionEditor';
 
 export function createPhotoActions(
   { photoFiles }: StoreContext,
-  { getRuntime, editSessionWithPhoto }: SessionEditor,
+  { getRuntime, requireRuntime, editSessionWithPhoto }: SessionEditor,
 ): PhotoActions {
   return {
     async savePhoto(sessionId, kind, preparedPhoto) {
+      const { replica, engine } = requireRuntime();
+      await replica.loadIndex();
+      // Another device may have deleted the session while the camera was open.
+      if (!replica.catalog.getRow(sessionId)?.summary) return;
       await editSessionWithPhoto(sessionId, preparedPhoto, (photo) => setPhoto(kind, photo));
-      getRuntime()?.engine.planNow(sessionId);
+      engine.planNow(sessionId);
     },
 
     async resolvePhotoUri(sessionId, photoId, size) {

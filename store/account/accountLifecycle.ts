@@ -12,8 +12,7 @@ import type { SignInResponse } from '@/types/api/auth';
 import { type AccountRuntime, startAccountRuntime } from './accountRuntime';
 import type { DeviceState } from './deviceState';
 import { deleteLocalAccount, storeAccount } from './localAccountData';
-
-const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+import { createTokenRefresher } from './tokenRefresher';
 
 export type AccountLifecycle = ReturnType<typeof createAccountLifecycle>;
 
@@ -21,8 +20,8 @@ export type AccountLifecycle = ReturnType<typeof createAccountLifecycle>;
 export function createAccountLifecycle(context: StoreContext, device: DeviceState) {
   const { apiUrl, keyValueStorage, state, getTime, reportError } = context;
   const transitionMutex = new Mutex();
+  const refreshTokenIfDue = createTokenRefresher(context, device, transitionMutex);
   let runtime: AccountRuntime | null = null;
-  let isRefreshingToken = false;
 
   const transportOptions: TransportOptions = {
     apiUrl,
@@ -39,7 +38,7 @@ export function createAccountLifecycle(context: StoreContext, device: DeviceStat
     return transitionMutex.runExclusive(transition);
   }
 
-  async function startRuntime(account: Account): Promise<void> {
+  async function startRuntime(account: Account, loadedSessions = {}): Promise<void> {
     const started: AccountRuntime = await startAccountRuntime(context, {
       account,
       deviceId: device.entry.deviceId,
@@ -51,7 +50,7 @@ export function createAccountLifecycle(context: StoreContext, device: DeviceStat
         }),
     });
     runtime = started;
-    started.replica.activate({ authStatus: 'signed_in' });
+    started.replica.activate({ authStatus: 'signed_in', loadedSessions });
   }
 
   async function stopRuntime(): Promise<void> {
@@ -63,7 +62,9 @@ export function createAccountLifecycle(context: StoreContext, device: DeviceStat
   async function changeEpoch(account: Account): Promise<void> {
     await stopRuntime();
     await storeAccount(context, account).catch(reportError);
-    await startRuntime(account);
+    // A screen that is still open learns that its session is deleted.
+    const openSessionIds = Object.keys(state.getState().loadedSessions);
+    await startRuntime(account, Object.fromEntries(openSessionIds.map((id) => [id, null])));
   }
 
   async function endSignIn(wasTokenRefused: boolean): Promise<void> {
@@ -83,33 +84,22 @@ export function createAccountLifecycle(context: StoreContext, device: DeviceStat
     });
   }
 
-  async function refreshToken(syncedRuntime: AccountRuntime): Promise<void> {
-    const response = await syncedRuntime.api.refreshToken().catch(() => null);
-    await runTransition(async () => {
-      if (!response || runtime !== syncedRuntime) return;
-      await device.saveToken(response.token);
-      await device.updateEntry({ tokenIssuedAt: getTime() });
-    });
-  }
-
   async function handleSync(syncedRuntime: AccountRuntime): Promise<void> {
     // The account exists, so a deletion request that got no response did not arrive.
     if (device.entry.isAccountDeletionPending && !transitionMutex.isLocked()) {
       await device.updateEntry({ isAccountDeletionPending: false });
     }
-    const tokenAgeMs = Math.abs(getTime() - device.entry.tokenIssuedAt);
-    if (tokenAgeMs < TOKEN_REFRESH_INTERVAL_MS || isRefreshingToken) return;
-    isRefreshingToken = true;
-    await refreshToken(syncedRuntime).finally(() => (isRefreshingToken = false));
+    await refreshTokenIfDue(syncedRuntime.api);
   }
 
   async function restoreSignIn(): Promise<void> {
     if (runtime) return;
     await device.loadEntryAndToken().catch(reportError);
-    const { userId, wasTokenRefused } = device.entry;
-    if (!userId) return state.setState({ authStatus: 'signed_out' });
-    const account = await readAccount(keyValueStorage, userId);
-    await (account && device.getBearerToken() ? startRuntime(account) : endSignIn(wasTokenRefused));
+    const { userId, isAccountDeletionPending } = device.entry;
+    const account = userId ? await readAccount(keyValueStorage, userId) : null;
+    if (account && device.getBearerToken()) await startRuntime(account);
+    else if (isAccountDeletionPending) await endSignIn(false);
+    else state.setState({ authStatus: 'signed_out' });
   }
 
   async function beginSignIn({ token, account: serverAccount }: SignInResponse): Promise<void> {
@@ -130,6 +120,7 @@ export function createAccountLifecycle(context: StoreContext, device: DeviceStat
   async function signOut(): Promise<void> {
     // Revocation is best effort, because sign-out must work offline.
     api.signOut().catch(() => undefined);
+    await device.updateEntry({ isAccountDeletionPending: false }).catch(reportError);
     await endSignIn(false);
   }
 

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 
-import { listPhotoIds } from '@/rules/records';
 import type { WriteContext } from '@/rules/stamps';
 import { readAccountEntries, writeAccountEntry } from '@/storage/accountEntries';
 import type { AccountEntries, LocalSession } from '@/storage/formats';
@@ -12,7 +11,7 @@ import { createRetryingTask } from '@/store/retryingTask';
 import { EMPTY_ACCOUNT_STATE, type StoreState } from '@/store/state';
 import type { Account } from '@/types/account';
 
-import { createSessionCatalog, listSummaryPhotoIds } from './sessionCatalog';
+import { createSessionCatalog } from './sessionCatalog';
 import { projectAccountEntries, projectLoadedSessions } from './stateProjection';
 import { createWriteBuffer } from './writeBuffer';
 
@@ -93,21 +92,6 @@ export async function openReplica(context: StoreContext, options: ReplicaOptions
     });
   }
 
-  function commitSessions(sessions: LocalSession[]): void {
-    if (sessions.length === 0) return;
-    for (const session of sessions) {
-      if (loadedIds.has(session.id) || session.isPlanning) cachedSessions.set(session.id, session);
-      else cachedSessions.delete(session.id);
-      buffer.addSession(session);
-      listSummaryPhotoIds(catalog.getRow(session.id)?.summary)
-        .filter((photoId) => !listPhotoIds(session.records).includes(photoId))
-        .forEach(buffer.addObsoletePhoto);
-    }
-    catalog.updateRows(sessions.map(buildIndexRow));
-    void writeTask.runNow();
-    publishSessions(sessions);
-  }
-
   /** Runs `operation` with the index loaded and no other storage access in progress. */
   function runExclusive<Result>(operation: () => Promise<Result> | Result): Promise<Result> {
     return storageMutex.runExclusive(async () => {
@@ -127,10 +111,22 @@ export async function openReplica(context: StoreContext, options: ReplicaOptions
     return session ?? repository.readSession(sessionId);
   }
 
-  /** Uses the cached version of each session, because an edit may have replaced it since. */
   function applyUpdate(sessions: LocalSession[], update: SessionUpdate): void {
-    const current = sessions.map((session) => cachedSessions.get(session.id) ?? session);
-    commitSessions(current.map(update).filter((session, index) => session !== current[index]));
+    const changedSessions: LocalSession[] = [];
+    for (const session of sessions) {
+      // A synchronous edit may have replaced a loaded session since it was read.
+      const previous = cachedSessions.get(session.id) ?? session;
+      const next = update(previous);
+      if (next === previous) continue;
+      if (loadedIds.has(next.id) || next.isPlanning) cachedSessions.set(next.id, next);
+      else cachedSessions.delete(next.id);
+      buffer.addSession(previous, next);
+      changedSessions.push(next);
+    }
+    if (changedSessions.length === 0) return;
+    catalog.updateRows(changedSessions.map(buildIndexRow));
+    void writeTask.runNow();
+    publishSessions(changedSessions);
   }
 
   for (const name of missingNames) buffer.addEntry(name, entries[name]);

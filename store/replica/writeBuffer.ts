@@ -1,3 +1,4 @@
+import { listPhotoIds } from '@/rules/records';
 import { writeAccountEntry } from '@/storage/accountEntries';
 import type { AccountEntries, LocalSession } from '@/storage/formats';
 import type { SessionRepository } from '@/storage/sessionRepository';
@@ -43,15 +44,15 @@ export function createWriteBuffer(
     writeChanges,
     hasUnwrittenData: () => sessionsById.size > 0 || entriesByName.size > 0,
     getSession: (sessionId: string) => sessionsById.get(sessionId),
-    addSession(session: LocalSession): void {
-      sessionsById.set(session.id, session);
+    /** The files of the photos that only `previous` refers to are deleted once `next` is stored. */
+    addSession(previous: LocalSession, next: LocalSession): void {
+      sessionsById.set(next.id, next);
+      for (const photoId of listPhotoIds(previous.records)) {
+        if (!listPhotoIds(next.records).includes(photoId)) obsoletePhotoIds.add(photoId);
+      }
     },
     addEntry<Name extends keyof AccountEntries>(name: Name, data: AccountEntries[Name]): void {
       entriesByName.set(name, data);
-    },
-    /** The files are deleted once the session that no longer refers to them is stored. */
-    addObsoletePhoto(photoId: string): void {
-      obsoletePhotoIds.add(photoId);
     },
   };
 }

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { ApiError } from '@/services/api/apiError';
 import { setPlanning } from '@/store/replica/sessionChanges';
 import { createRetryingTask, type RetryingTask } from '@/store/retryingTask';
@@ -38,17 +40,26 @@ export function startSyncEngine(context: SyncContext, { onEpochChanged, onSynced
   const uploadTask = createTask(uploadPendingPhotos);
   const downloadTask = createTask(runDownloads);
   const planTasks = new Map<string, RetryingTask>();
+  const planBacklogMutex = new Mutex();
   let isPhotoAuditDue = true;
 
+  // A backlog goes out one plan at a time, because the server's deadline includes its queue.
+  function runPlan(sessionId: string): Promise<void> {
+    const isUserWaiting = replica.catalog.getRow(sessionId)?.pendingPlanState === 'planning';
+    if (isUserWaiting) return requestPlan(sessionId);
+    return planBacklogMutex.runExclusive(() => requestPlan(sessionId));
+  }
+
   function getPlanTask(sessionId: string): RetryingTask {
-    const task = planTasks.get(sessionId) ?? createTask(() => requestPlan(sessionId));
+    const task = planTasks.get(sessionId) ?? createTask(() => runPlan(sessionId));
     planTasks.set(sessionId, task);
     return task;
   }
 
+  /** The most recent first. */
   function listDuePlanTasks(): RetryingTask[] {
     const sessionIds = replica.catalog.listPendingRows().map((row) => row.id);
-    return sessionIds.filter(isPlanDue).map(getPlanTask);
+    return sessionIds.filter(isPlanDue).reverse().map(getPlanTask);
   }
 
   async function runRecordSync(): Promise<void> {
