@@ -52,11 +52,15 @@ test('a tick that cannot be written still reaches the server', async () => {
   expect(device.state.account.fuzz).toBe(5);
 });
 
-test('a page that could not be written is pulled again after a restart', async () => {
+test('the cursor is not stored ahead of a pulled session that did not fit', async (context) => {
   const { first, second, sessionId } = await startDevicePair();
   first.actions.setTags(sessionId, ['Desk']);
   await first.actions.syncNow();
-  second.disk.failingMethods = ['setItem'];
+  const { keyValueStorage } = second.disk;
+  context.mock.method(keyValueStorage, 'setItem', async (key, text) => {
+    if (key.endsWith(sessionId)) throw new Error('setItem: no space left on device');
+    keyValueStorage.items.set(key, text);
+  });
   await second.actions.syncNow();
 
   await second.restart();
