@@ -1,10 +1,19 @@
 import { EFFORTS, sortSteps } from '@/rules/stepOrder';
 
 import type { ValidatedStep } from './candidateSteps';
-import { getHeadNoun } from './words';
+import { createAlternation, getHeadNoun } from './words';
 
-const SURFACE_STEP_PATTERN =
-  /^(?:dust|hoover|mop|polish|sweep|vacuum|wipe) |^(?:make|pull|smooth) .*\b(?:bed|covers|duvet|sheets?)\b|^(?:clean|rinse|scrub)(?: out)? the (?:\w+ )?(?:basin|bath|counter|floor|sink|table)\b/i;
+const CLEANING_VERB = createAlternation(
+  'clean dust hoover make mop polish pull rinse scrub smooth sweep vacuum wipe',
+);
+const SURFACE_NOUN = createAlternation(
+  'basin bed carpet counter covers desk duvet floor rug shelf sink sofa table worktop',
+);
+// The lookbehind excludes a mere location, as in "Rinse the mug in the sink".
+const SURFACE_STEP_PATTERN = new RegExp(
+  `^${CLEANING_VERB} .*\\b(?<! [io]n the (?:\\w+ )?)${SURFACE_NOUN}\\b`,
+  'i',
+);
 const SOURCE_PATTERN = /\b(?:from|off)\b/i;
 
 /** A surface is cleared before it is cleaned, and steps on one object keep the planner's order. */
@@ -18,6 +27,18 @@ function isPrerequisite(earlierStep: ValidatedStep, step: ValidatedStep): boolea
 
 function isSurfaceStep({ text }: ValidatedStep): boolean {
   return SURFACE_STEP_PATTERN.test(text);
+}
+
+/** Moves each surface step behind the other steps of its zone. */
+function moveSurfaceStepsLast(steps: ValidatedStep[]): ValidatedStep[] {
+  const getSortIndex = (step: ValidatedStep) => {
+    if (!isSurfaceStep(step)) return steps.indexOf(step);
+    const lastIndex = steps.findLastIndex(
+      (other) => other.zone === step.zone && !isSurfaceStep(other),
+    );
+    return Math.max(steps.indexOf(step), lastIndex + 0.5);
+  };
+  return [...steps].sort((left, right) => getSortIndex(left) - getSortIndex(right));
 }
 
 /** Raises the effort of `step`, and changes its zone only if it would still sort too early. */
@@ -40,9 +61,8 @@ function deferStep(step: ValidatedStep, earlierSteps: ValidatedStep[]): Validate
  * prerequisites, and `sortSteps` keeps them before the steps that depend on them.
  */
 export function prioritizeSteps(steps: ValidatedStep[]): ValidatedStep[] {
-  const objectSteps = steps.filter((step) => !isSurfaceStep(step));
   const orderedSteps: ValidatedStep[] = [];
-  for (const step of [...objectSteps, ...steps.filter(isSurfaceStep)]) {
+  for (const step of moveSurfaceStepsLast(steps)) {
     orderedSteps.push(deferStep(step, orderedSteps));
   }
   return EFFORTS.flatMap((effort) => orderedSteps.filter((step) => step.effort === effort));

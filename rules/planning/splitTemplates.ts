@@ -13,16 +13,18 @@ const MOVE_VERB = createAlternation(
   'bring carry drop hang lay move place pop put return slide stand take throw toss wheel',
 );
 const SURFACE_VERB = createAlternation(`
-  brush clean clear declutter dust empty hoover mop organi[sz]e polish scrub smooth sort
-  straighten sweep\\sor\\shoover sweep tidy unload vacuum wipe`);
-const DISH_NOUN = createAlternation('bowl cup dish glass jug mug pan plate pot saucepan tray');
+  brush clean clear declutter dust hoover mop organi[sz]e polish scrub smooth sort
+  straighten sweep\\sor\\shoover sweep tidy vacuum wipe`);
+const DISH_NOUN = createAlternation(
+  'bowl cup dish glass jug mug pan piece\\sof\\scutlery plate pot saucepan tray',
+);
 const MASS_NOUN = createAlternation(
   'clutter cutlery ironing laundry mail paperwork post recycling rubbish shopping washing',
 );
 
 const PARTICLE = '(?: (?:away|back|down|off|out|up))?';
 const DETERMINER = '(?:a second|an?|another|my|one more|one|the|your)(?! (?:of|more|second) )';
-const VERB = `${ACTION_VERB}${PARTICLE}`;
+const VERB = `(?:${ACTION_VERB}|${SURFACE_VERB}|iron)${PARTICLE}`;
 const CLEAN = `${SURFACE_VERB}${PARTICLE}`;
 const MODIFIERS = `(?:(?!(?:${PREPOSITION}|an?|and|of|one|the) )[\\w-]+ ){0,2}`;
 const PLURAL = `${MODIFIERS}\\w+[^su\\W]s`;
@@ -73,6 +75,21 @@ const CHORE_TEMPLATES = [
     '$1 the outside of $2',
   ),
   createTemplate(
+    '(dry|rinse|sponge) (the (?:in|out)side of .+)',
+    '$1 $2 for five seconds',
+    '$1 the rest of $2',
+  ),
+  createTemplate(
+    '(?:empty|unload|unpack) the rest of (.+)',
+    'Take half of what’s left out of $1',
+    'Take the last bit out of $1',
+  ),
+  createTemplate(
+    `(empty|unload|unpack) (${DETERMINER} .+)`,
+    'Take just a little out of $2',
+    '$1 the rest of $2',
+  ),
+  createTemplate(
     `(?:coil|untangle|wind)(?: up)? (${DETERMINER} (${MODIFIERS}(?:cable|charger|cord|lead|wire)))${TAIL}`,
     'Find one end of $1',
     'Wind the $2 into a loose loop',
@@ -85,13 +102,6 @@ const CHORE_TEMPLATES = [
 ];
 
 const QUANTITY_TEMPLATES = [
-  createTemplate('(.+), \\w+ (thing|piece)s at most', '$1: just one $2', '$1: two more $2s'),
-  createTemplate('(.+): two more (thing|piece)s', '$1: a second $2', '$1: one last $2'),
-  createTemplate(
-    '.+: (?:just one|a second|one last) (thing|piece)',
-    'Pick up the nearest $1 that needs to go',
-    'Carry the $1 to where it goes',
-  ),
   createTemplate(
     `(${VERB}) (?:all )?(?:(?:the|my|your) )?(${MODIFIERS})cloth(?:es|ing)(${TAIL})`,
     '$1 two pieces of $2clothing$3',
@@ -175,12 +185,12 @@ const MOVE_TEMPLATES = [
     'Fold $1 in half once',
   ),
   createTemplate(
-    `${MOVE_VERB} (${DETERMINER} (.+?)${SOURCE})(?: back)?(?<! next) to (.+)`,
+    `${MOVE_VERB} (${DETERMINER} (.+?)${SOURCE})(?: back)?(?<! next) to ([^,]+).*`,
     'Pick up $1',
     'Walk to $3 with the $2, then leave it there',
   ),
   createTemplate(
-    `${MOVE_VERB} (${DETERMINER} (.+?)${SOURCE})(?: away| back| straight| up)? (?:at|in|into|on|onto) (.+)`,
+    `${MOVE_VERB} (${DETERMINER} (.+?)${SOURCE})(?: away| back| straight| up)? (?:at|in|into|on|onto) ([^,]+).*`,
     'Pick up $1',
     'Walk to $3 with the $2, then leave it there',
   ),

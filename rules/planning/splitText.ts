@@ -42,10 +42,13 @@ const DIRECT_OBJECT_PATTERN = new RegExp(
 );
 const COUNT = `(?:${NUMBER_WORDS.slice(2).join('|')}|[2-9]|[1-9]\\d)`;
 const COUNT_PATTERN = new RegExp(
-  `^(${VERB_PHRASE}) (?:the |up to )?(${COUNT}) (more )?(?:of the )?(.+?)((?: ${PREPOSITION}\\b| away| back|,).*)?$`,
+  `^(${VERB_PHRASE}) (?:another |the |up to )?(${COUNT}) (more )?(?:of the )?(.+?)((?: ${PREPOSITION}\\b| away| back|,).*)?$`,
   'i',
 );
-const PLURAL_PRONOUN_PATTERN = /\b(?:each|their|them|they|together)\b/i;
+/** With these words, changing the count would break the rest of the sentence. */
+const COUNT_DEPENDENT_PATTERN = /\b(?:and|each|their|them|they|together)\b/i;
+/** Both children keep this condition. */
+const HEAT_WARNING_PATTERN = /,? (?:once|when) (?:it(?: is|['’]s) )?co(?:ol|ld)$/i;
 
 function applyTemplates(text: string, templates: SplitTemplate[]): TextPair[] {
   return templates
@@ -77,7 +80,7 @@ function singularizePhrase(nounPhrase: string): string {
 /** "Wash five plates" gives "Wash two plates" and "Wash three more plates". */
 function splitCount(text: string): TextPair[] {
   const [, verb, countWord, more, nounPhrase, tail = ''] = COUNT_PATTERN.exec(text) ?? [];
-  if (!countWord || !nounPhrase || PLURAL_PRONOUN_PATTERN.test(text)) return [];
+  if (!countWord || !nounPhrase || COUNT_DEPENDENT_PATTERN.test(text)) return [];
 
   const formatChild = (count: number, quantity: string) =>
     `${verb} ${quantity} ${count === 1 ? singularizePhrase(nounPhrase) : nounPhrase}${tail}`;
@@ -100,17 +103,21 @@ function splitByQuoting(text: string): TextPair {
   return [`Make a tiny start on ${quote}`, `Do what’s left of ${quote}`];
 }
 
-function listCandidatePairs(text: string): TextPair[] {
-  const quotedPairs = applyTemplates(text, QUOTED_TEMPLATES);
-  // A user's own "Take the dog to the vet" must not become "Pick up the dog".
-  if (!isSafeStep(text)) return quotedPairs;
+function splitAction(text: string): TextPair[] {
+  const [warning = ''] = HEAT_WARNING_PATTERN.exec(text) ?? [];
+  const action = text.replace(HEAT_WARNING_PATTERN, '');
   return [
-    ...quotedPairs,
-    ...applyTemplates(text, [DELIVERY_TEMPLATE]),
-    ...splitClauses(text),
-    ...splitCount(text),
-    ...applyTemplates(text, ACTION_TEMPLATES),
-  ];
+    ...applyTemplates(action, [DELIVERY_TEMPLATE]),
+    ...splitClauses(action),
+    ...splitCount(action),
+    ...applyTemplates(action, ACTION_TEMPLATES),
+  ].map(([first, second]) => [first + warning, second + warning]);
+}
+
+function listCandidatePairs(text: string): TextPair[] {
+  // A user's own "Take the dog to the vet" must not become "Pick up the dog".
+  const actionPairs = isSafeStep(text) ? splitAction(text) : [];
+  return [...applyTemplates(text, QUOTED_TEMPLATES), ...actionPairs];
 }
 
 /** Two smaller steps that together make up `input`, neither of which repeats an ancestor. */

@@ -23,7 +23,7 @@ export type ChatRequest = {
 
 export type ChatReply = { content: string; finishReason: string | null };
 
-const RETRY_DELAYS_MS = [250, 500, 1000, 2000, 4000, 4000, 4000];
+const ATTEMPT_DELAYS_MS = [0, 250, 500, 1000, 2000, 4000, 4000, 4000];
 const MAX_RESPONSE_BYTES = 1_000_000;
 
 const choiceSchema = z.object({
@@ -55,27 +55,17 @@ function createRequestBody(model: string, request: ChatRequest) {
   };
 }
 
-async function postRequest(settings: ChatSettings, request: ChatRequest, signal: AbortSignal) {
-  try {
-    return await axios.post('/v1/chat/completions', createRequestBody(settings.model, request), {
-      baseURL: settings.url.replace(/\/v1\/?$/, ''),
-      headers: { Authorization: settings.key && `Bearer ${settings.key}` },
-      maxContentLength: MAX_RESPONSE_BYTES,
-      // A photo goes to PLANNER_URL and nowhere else.
-      maxRedirects: 0,
-      proxy: false,
-      validateStatus: null,
-      signal,
-    });
-  } catch (error) {
-    if (!isAxiosError(error)) throw error;
-    // An AxiosError holds the request, including the photo and the key, so it is not the `cause`.
-    throw new PlannerError(
-      signal.aborted
-        ? 'The request was aborted before the model replied.'
-        : `The request to PLANNER_URL failed (${error.code}).`,
-    );
-  }
+function postRequest(settings: ChatSettings, request: ChatRequest, signal: AbortSignal) {
+  return axios.post('/v1/chat/completions', createRequestBody(settings.model, request), {
+    baseURL: settings.url.replace(/\/v1\/?$/, ''),
+    headers: { Authorization: settings.key && `Bearer ${settings.key}` },
+    maxContentLength: MAX_RESPONSE_BYTES,
+    // A photo goes to PLANNER_URL and nowhere else.
+    maxRedirects: 0,
+    proxy: false,
+    validateStatus: null,
+    signal,
+  });
 }
 
 function parseCompletion(body: unknown): ChatReply {
@@ -87,20 +77,28 @@ function parseCompletion(body: unknown): ChatReply {
   return { content: message.content ?? '', finishReason: finish_reason ?? null };
 }
 
-/** Retries while the server is loading or busy. Aborting closes the connection, which stops the model. */
+/** Retries a loading or busy server. Aborting closes the connection, which stops the model. */
 export async function requestChatReply(
   settings: ChatSettings,
   request: ChatRequest,
   signal: AbortSignal,
 ): Promise<ChatReply> {
-  for (let retryCount = 0; ; retryCount += 1) {
-    const { status, data } = await postRequest(settings, request, signal);
-    if (status === 200) return parseCompletion(data);
+  let lastCause = 'the model had not replied';
+  try {
+    for (const delayMs of ATTEMPT_DELAYS_MS) {
+      await setTimeout(delayMs, undefined, { signal });
+      const { status, data } = await postRequest(settings, request, signal);
+      if (status === 200) return parseCompletion(data);
 
-    const { cause, isTransient } = classifyErrorResponse(status, JSON.stringify(data));
-    const error = new PlannerError(`The chat request failed: ${cause}.`);
-    const delayMs = RETRY_DELAYS_MS[retryCount];
-    if (!isTransient || delayMs === undefined) throw error;
-    await setTimeout(delayMs, undefined, { signal }).catch(() => Promise.reject(error));
+      const { cause, isTransient } = classifyErrorResponse(status, JSON.stringify(data));
+      lastCause = cause;
+      if (!isTransient) break;
+    }
+  } catch (error) {
+    if (signal.aborted) throw new PlannerError(`The chat request was aborted: ${lastCause}.`);
+    if (!isAxiosError(error)) throw error;
+    // An AxiosError holds the photo and the key, so only its code is kept.
+    lastCause = `no valid response from PLANNER_URL (${error.code})`;
   }
+  throw new PlannerError(`The chat request failed: ${lastCause}.`);
 }
