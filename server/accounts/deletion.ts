@@ -7,7 +7,7 @@ import { sessions, signInCodes, users, type UserRow } from '@/server/db/schema';
 import { queueCleanups, runDueCleanups } from '@/server/photos/photoCleanup';
 import { deleteUserPhotos } from '@/server/photos/photoRows';
 
-import { runWithUserLock, updateUser } from './users';
+import { runWithUserLock, updateLockedUser } from './userLock';
 
 /** Planner results cascade from their sessions. */
 async function deleteSessions(transaction: Transaction, userId: string): Promise<void> {
@@ -22,7 +22,7 @@ export async function startEpoch(
   epoch: number,
 ): Promise<UserRow> {
   await deleteSessions(transaction, user.id);
-  return updateUser(transaction, user, {
+  return updateLockedUser(transaction, user, {
     epoch,
     fuzz: 0,
     level: getLevel(0),

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { runTransaction, type Database } from '@/server/db/database';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { tokens, type UserRow } from '@/server/db/schema';
 import { computeHash } from '@/server/hashes';
 import { ApiError } from '@/server/http/apiError';
@@ -15,6 +16,14 @@ const TOKEN_BYTES = 32;
 const TOKEN_LIFETIME_DAYS = 180;
 
 export type TokenIdentity = { userId: string; familyId: string };
+
+const getFindQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(tokens)
+    .where(eq(tokens.hash, sql.placeholder('hash')))
+    .prepare('find_token'),
+);
 
 /** Without `familyId`, the token starts a new family. */
 export async function issueToken(db: Database, userId: string, familyId?: string): Promise<string> {
@@ -44,11 +53,10 @@ async function completeRotation(db: Database, hash: string, familyId: string): P
 
 export async function verifyToken(db: Database, token: string): Promise<TokenIdentity> {
   const hash = computeHash(token);
-  const [row] = await db
-    .select({ userId: tokens.userId, familyId: tokens.familyId, isUsed: tokens.isUsed })
-    .from(tokens)
-    .where(and(eq(tokens.hash, hash), gt(tokens.expiresAt, new Date())));
-  if (!row) throw new ApiError('invalid_token', 'The token is unknown, expired or revoked.');
+  const [row] = await getFindQuery(db).execute({ hash });
+  if (!row || row.expiresAt <= new Date()) {
+    throw new ApiError('invalid_token', 'The token is unknown, expired or revoked.');
+  }
   if (!row.isUsed) await completeRotation(db, hash, row.familyId);
   return { userId: row.userId, familyId: row.familyId };
 }

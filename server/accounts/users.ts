@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import { eq } from 'drizzle-orm';
 
 import { resolveEntitlement } from '@/rules/entitlement';
-import { runTransaction, type Database, type Transaction } from '@/server/db/database';
+import type { Database } from '@/server/db/database';
 import { users, type UserRow } from '@/server/db/schema';
 import { ApiError } from '@/server/http/apiError';
 import type { Account, Entitlement } from '@/types/account';
@@ -38,30 +38,4 @@ export async function findOrCreateUser(db: Database, email: string): Promise<Use
     .returning();
   assert(user, 'The upsert into users returned no row.');
   return user;
-}
-
-/** Every write to a user's sessions, photos and planner results runs under this row lock. */
-export function runWithUserLock<Result>(
-  db: Database,
-  userId: string,
-  callback: (transaction: Transaction, user: UserRow) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(db, async (transaction) => {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    return callback(transaction, requireUser(user));
-  });
-}
-
-/** `user` must be the row that `runWithUserLock` supplied. */
-export async function updateUser(
-  transaction: Transaction,
-  user: UserRow,
-  changes: Partial<UserRow>,
-): Promise<UserRow> {
-  await transaction.update(users).set(changes).where(eq(users.id, user.id));
-  return { ...user, ...changes };
 }

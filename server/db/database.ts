@@ -1,13 +1,13 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 // Releases the row locks of an instance that stalls or disconnects inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type Transaction = NodePgDatabase & { $client: PoolClient };
 export type QueryExecutor = Database | Transaction;
 
 export function openDatabase(databaseUrl: string, log: Pick<FastifyBaseLogger, 'warn'>): Database {
@@ -24,14 +24,25 @@ export function openDatabase(databaseUrl: string, log: Pick<FastifyBaseLogger, '
   return drizzle(pool);
 }
 
+// Reusing one executor per connection lets `definePreparedQuery` reuse its queries.
+const executorsByClient = new WeakMap<PoolClient, Transaction>();
+
 /** Use this instead of `db.transaction`, which leaks its pooled connection if BEGIN fails. */
 export async function runTransaction<Result>(
   db: Database,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
+  const transaction = executorsByClient.get(client) ?? drizzle(client);
+  executorsByClient.set(client, transaction);
   try {
-    return await drizzle(client).transaction(callback);
+    await client.query('BEGIN');
+    const result = await callback(transaction);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
   } finally {
     client.release();
   }

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { listPhotoIds } from '@/rules/records';
-import { runWithUserLock } from '@/server/accounts/users';
+import { runWithUserLock } from '@/server/accounts/userLock';
 import type { ServerContext } from '@/server/context';
 import type { Database, QueryExecutor } from '@/server/db/database';
 import { photos } from '@/server/db/schema';

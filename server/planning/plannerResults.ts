@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import { runWithUserLock } from '@/server/accounts/users';
+import { runWithUserLock } from '@/server/accounts/userLock';
 import type { Database, QueryExecutor, Transaction } from '@/server/db/database';
 import { plannerResults, sessions, type PlannerResult } from '@/server/db/schema';
 import { getLiveSession, matchSession, type SessionKey } from '@/server/sync/sessionRows';

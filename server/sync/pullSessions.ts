@@ -15,10 +15,10 @@ export async function pullSessions(
   transaction: Transaction,
   userId: string,
   cursor: number,
-  { sequence, upToDateSessionIds }: PushResult,
+  { sequence, knownSequences }: PushResult,
 ): Promise<PullPage> {
   // Every sequence number after `cursor` belongs to this push, so no query is needed.
-  if (sequence === cursor + upToDateSessionIds.length) {
+  if (sequence === cursor + knownSequences.length) {
     return { sessions: [], cursor: sequence, hasMore: false };
   }
 
@@ -29,7 +29,7 @@ export async function pullSessions(
       and(
         eq(sessions.userId, userId),
         gt(sessions.sequence, cursor),
-        notInArray(sessions.id, upToDateSessionIds),
+        notInArray(sessions.sequence, knownSequences),
       ),
     )
     .orderBy(sessions.sequence)

@@ -1,4 +1,3 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import { canStartSession } from '@/rules/entitlement';
@@ -6,43 +5,24 @@ import { isSessionDeleted, listPhotoIds } from '@/rules/records';
 import { getSessionFuzz } from '@/rules/rewards';
 import { getEntitlement } from '@/server/accounts/users';
 import type { Transaction } from '@/server/db/database';
-import { sessions, type SessionRow, type UserRow } from '@/server/db/schema';
+import type { UserRow } from '@/server/db/schema';
 import { deletePhoto } from '@/server/photos/photoRows';
 import { deleteResults } from '@/server/planning/plannerResults';
 import type { SyncRequest } from '@/types/api/sync';
 import type { SessionRecords } from '@/types/records';
 
 import { mergePush } from './mergePush';
+import { findSession, upsertSession } from './sessionRows';
 
 export type PushResult = {
   /** The user's sequence counter and Fuzz total after the push. */
   sequence: number;
   fuzz: number;
   rejected: { sessionId: string; key: string }[];
-  /** Written sessions whose exact state the client holds, so the pull can omit them. */
-  upToDateSessionIds: string[];
+  /** The writes whose exact result the client already holds, so the pull can omit them. */
+  knownSequences: number[];
   hasQueuedCleanups: boolean;
 };
-
-async function loadSessions(transaction: Transaction, userId: string, sessionIds: string[]) {
-  if (sessionIds.length === 0) return [];
-  return transaction
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.userId, userId), inArray(sessions.id, sessionIds)));
-}
-
-async function saveSessions(transaction: Transaction, rows: SessionRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  // `hasBegun` is written only on insert.
-  await transaction
-    .insert(sessions)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [sessions.userId, sessions.id],
-      set: { records: sql`excluded.records`, sequence: sql`excluded.sequence` },
-    });
-}
 
 function listRemovedPhotoIds(previous: SessionRecords, current: SessionRecords): string[] {
   const currentPhotoIds = listPhotoIds(current);
@@ -56,21 +36,18 @@ export async function pushSessions(
   request: SyncRequest,
 ): Promise<PushResult> {
   const userId = user.id;
-  const sessionIds = request.sessions.map((session) => session.id);
-  const storedRows = await loadSessions(transaction, userId, sessionIds);
   const hasBegun = canStartSession(getEntitlement(user));
-  const changedRows: SessionRow[] = [];
   const result: PushResult = {
     // Pushed settings advance the cursor too, so a restore that loses only them is detected.
     sequence: request.settings.length > 0 ? user.sequence + 1 : user.sequence,
     fuzz: user.fuzz,
     rejected: [],
-    upToDateSessionIds: [],
+    knownSequences: [],
     hasQueuedCleanups: false,
   };
 
   for (const { id: sessionId, records: pushedRecords } of request.sessions) {
-    const stored = storedRows.find((row) => row.id === sessionId);
+    const stored = await findSession(transaction, { userId, sessionId });
     const storedRecords = stored?.records ?? {};
     const { records, rejectedKeys, isAcceptedVerbatim } = mergePush(storedRecords, pushedRecords);
     for (const key of rejectedKeys) result.rejected.push({ sessionId, key });
@@ -82,10 +59,16 @@ export async function pushSessions(
     // A push that lost also gets a sequence number, which makes the client pull the winner.
     result.sequence += 1;
     result.fuzz += getSessionFuzz(records) - getSessionFuzz(storedRecords);
-    changedRows.push({ userId, id: sessionId, records, sequence: result.sequence, hasBegun });
+    await upsertSession(transaction, {
+      userId,
+      id: sessionId,
+      records,
+      sequence: result.sequence,
+      hasBegun,
+    });
 
     const wasPulled = stored !== undefined && stored.sequence <= request.cursor;
-    if (wasPulled && isAcceptedVerbatim) result.upToDateSessionIds.push(sessionId);
+    if (wasPulled && isAcceptedVerbatim) result.knownSequences.push(result.sequence);
 
     if (isSessionDeleted(records)) await deleteResults(transaction, { userId, sessionId });
     for (const photoId of listRemovedPhotoIds(storedRecords, records)) {
@@ -93,7 +76,5 @@ export async function pushSessions(
       result.hasQueuedCleanups = true;
     }
   }
-
-  await saveSessions(transaction, changedRows);
   return result;
 }

@@ -1,7 +1,8 @@
 import { getLevel } from '@/rules/fuzz';
 import { mergeSettingRecords } from '@/rules/settings';
 import { startEpoch } from '@/server/accounts/deletion';
-import { buildAccount, runWithUserLock, updateUser } from '@/server/accounts/users';
+import { runWithUserLock, updateLockedUser } from '@/server/accounts/userLock';
+import { buildAccount } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/database';
 import type { UserRow } from '@/server/db/schema';
@@ -21,7 +22,7 @@ async function exchangeRecords(
 ): Promise<SyncResult> {
   const push = await pushSessions(transaction, user, request);
   const page = await pullSessions(transaction, user.id, request.cursor, push);
-  const updatedUser = await updateUser(transaction, user, {
+  const updatedUser = await updateLockedUser(transaction, user, {
     sequence: push.sequence,
     fuzz: push.fuzz,
     level: getLevel(push.fuzz),

@@ -49,13 +49,13 @@ test('requests succeed after an outage', async () => {
 });
 
 test('a connection lost inside a transaction rolls it back', async () => {
-  proxy.disconnectPattern = /update "users"/;
+  proxy.disconnectPattern = /update_sync_state/;
   expectApiError(await device.sendRequest('DELETE', '/v1/account/data'), 'internal_error');
   expect((await device.downloadPhoto(session)).status).toBe(200);
 });
 
 test('a connection lost at BEGIN is released from the pool', async () => {
-  proxy.disconnectPattern = /begin/;
+  proxy.disconnectPattern = /BEGIN/;
   expectApiError(await device.sendRequest('DELETE', '/v1/account/data'), 'internal_error');
   expect(server.db.$client.idleCount).toBe(server.db.$client.totalCount);
 });
