@@ -10,7 +10,7 @@ import { PlannerError } from '@/server/planner/planner';
 import { splitResponseSchema } from '@/types/api/planner';
 import { planSchema } from '@/types/plan';
 
-import { createLatch, runInParallel } from './support/concurrency';
+import { createLatch, runInParallel, waitUntil } from './support/concurrency';
 import { expectApiError } from './support/httpClient';
 import { createPhoto, createTestDevice, signInDevice, SPLIT_REQUEST } from './support/testDevice';
 import { generateEmail, startTestServer } from './support/testServer';
@@ -86,6 +86,20 @@ describe('plan', () => {
     latch.releaseWaiters();
     const [first, second] = await responses;
     expect(planSchema.parse(first.body)).toEqual(second.body);
+  });
+
+  test('a retry after a disconnect does not run the planner again', async () => {
+    const latch = suspendPlanner();
+    const droppedResponse = device.requestPlan(session);
+    await latch.waitForWaiters();
+    server.app.server.closeAllConnections();
+    await expect(droppedResponse).rejects.toThrow();
+
+    planner.createPlan = mock.fn();
+    latch.releaseWaiters();
+    await waitUntil(async () => (await listStoredResults()).length === 1);
+    expect((await device.requestPlan(session)).status).toBe(200);
+    expect(planner.createPlan.mock.callCount()).toBe(0);
   });
 
   test('another level is planned separately', async () => {

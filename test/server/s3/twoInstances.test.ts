@@ -21,9 +21,13 @@ import { createTestDatabase } from '@/test/server/support/testDatabase';
 import { createTestDevice } from '@/test/server/support/testDevice';
 import { generateEmail } from '@/test/server/support/testServer';
 
-const { S3_ENDPOINT, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = process.env;
 const bucket = `smidge-test-${randomUUID().slice(0, 8)}`;
-const s3Environment = { S3_ENDPOINT, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_BUCKET: bucket };
+const s3Environment = {
+  S3_ENDPOINT: process.env.S3_ENDPOINT,
+  S3_ACCESS_KEY_ID: process.env.S3_ACCESS_KEY_ID,
+  S3_SECRET_ACCESS_KEY: process.env.S3_SECRET_ACCESS_KEY,
+  S3_BUCKET: bucket,
+};
 const s3Client = createS3Client(readS3Settings(s3Environment));
 
 let build, inbox, databaseUrl, instances, devices, session;
