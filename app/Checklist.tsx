@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { ChecklistBar } from '@/components/checklist/ChecklistBar';
-import { ChecklistFooter } from '@/components/checklist/ChecklistFooter';
+import { ChecklistButtons } from '@/components/checklist/ChecklistButtons';
 import { FocusSwitch } from '@/components/checklist/FocusSwitch';
 import { LevelStepper } from '@/components/checklist/LevelStepper';
 import { ListActions } from '@/components/checklist/ListActions';
@@ -11,6 +11,7 @@ import { CheerBar } from '@/components/cheer/CheerBar';
 import { TickEffects } from '@/components/cheer/TickEffects';
 import { PendingPlan } from '@/components/planning/PendingPlan';
 import { StorageNotice } from '@/components/sessions/StorageNotice';
+import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useSessionId, useSessionValue } from '@/context/SessionContext';
@@ -25,10 +26,10 @@ export function Checklist() {
   useEffect(() => setPaused(sessionId, false), [sessionId, setPaused]);
 
   const footer = (
-    <>
+    <ActionFooter>
       <CheerBar />
-      <ChecklistFooter />
-    </>
+      <ChecklistButtons />
+    </ActionFooter>
   );
 
   return (

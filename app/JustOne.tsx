@@ -27,34 +27,32 @@ export function JustOne() {
   const step = remainingSteps[selectedIndex];
 
   const footer = (
-    <>
+    <ActionFooter>
       <CheerBar />
-      <ActionFooter>
-        <View ref={doneButtonRef} collapsable={false}>
-          <AppButton
-            title="Done"
-            icon={CheckIcon}
-            disabled={!step}
-            onPress={() => step && toggleStep(step.id, doneButtonRef.current)}
-          />
-        </View>
-        <ButtonRow>
-          <AppButton
-            title="Too hard"
-            variant="quiet"
-            disabled={!step}
-            loading={isSplitting}
-            onPress={() => step && splitStep(step.id)}
-          />
-          <AppButton
-            title="Not this one"
-            variant="quiet"
-            disabled={remainingSteps.length < 2}
-            onPress={() => setSelectedIndex(selectedIndex + 1)}
-          />
-        </ButtonRow>
-      </ActionFooter>
-    </>
+      <View ref={doneButtonRef} collapsable={false}>
+        <AppButton
+          title="Done"
+          icon={CheckIcon}
+          disabled={!step}
+          onPress={() => step && toggleStep(step.id, doneButtonRef.current)}
+        />
+      </View>
+      <ButtonRow>
+        <AppButton
+          title="Too hard"
+          variant="quiet"
+          disabled={!step}
+          loading={isSplitting}
+          onPress={() => step && splitStep(step.id)}
+        />
+        <AppButton
+          title="Not this one"
+          variant="quiet"
+          disabled={remainingSteps.length < 2}
+          onPress={() => setSelectedIndex(selectedIndex + 1)}
+        />
+      </ButtonRow>
+    </ActionFooter>
   );
 
   return (

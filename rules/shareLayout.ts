@@ -10,7 +10,7 @@ const STORY_HEIGHT = 1920;
 /** Story viewers draw their own controls over the top and bottom edges. */
 const STORY_INSET = 150;
 /** How far each portrait photo of a story is moved off center, as a fraction of its height. */
-const STORY_OFFSET = 0.3;
+const STORY_OFFSET = 0.36;
 const MARGIN = 44;
 const PHOTO_GAP = 20;
 const ROW_HEIGHTS = { caption: 120, details: 70, mark: 110 };

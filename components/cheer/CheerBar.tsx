@@ -4,7 +4,7 @@ import { getCheerMood } from '@/components/tuft/moods';
 import { Tuft } from '@/components/tuft/Tuft';
 import { AppText } from '@/components/ui/AppText';
 import { LiveRegion } from '@/components/ui/LiveRegion';
-import { CONTENT_COLUMN, RADII, SCREEN_PADDING } from '@/components/ui/theme';
+import { RADII } from '@/components/ui/theme';
 import { useCheerState } from '@/context/CheerContext';
 import { useSessionId, useSessionValue } from '@/context/SessionContext';
 import { useColors } from '@/context/ThemeContext';
@@ -12,7 +12,7 @@ import { useColors } from '@/context/ThemeContext';
 const IDLE_LINE = 'No rush. I’m right here.';
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** Has a row of its own under the list, so a cheer never covers a control. */
+/** Has a row of its own in the footer, so a cheer never covers a control. */
 export function CheerBar() {
   const colors = useColors();
   const { height } = useWindowDimensions();
@@ -54,14 +54,7 @@ export function CheerBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 2,
-  },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -6 },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: 14,

@@ -30,6 +30,7 @@ export function LevelPicker({ level, onChange }: LevelPickerProps) {
               key={stop}
               style={[
                 styles.stop,
+                stop === level && [styles.selectedStop, { borderColor: colors.mediumSurface }],
                 { backgroundColor: stop <= level ? colors.action : colors.outline },
               ]}
             />
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
   slider: { marginHorizontal: -SLIDER_THUMB_SIZE / 2 },
   stops: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   stop: { width: 12, height: 12, borderRadius: 6 },
+  selectedStop: { width: 44, height: 44, borderWidth: 5, borderRadius: 22 },
   labels: { flexDirection: 'row' },
   label: { flex: 1, minHeight: MIN_TARGET_SIZE },
   labelText: { fontSize: 13 },

@@ -61,6 +61,7 @@ export function SceneView({ scene, scale, onImageLoad, onImageError, ref }: Scen
   return (
     <View
       ref={ref}
+      testID="share-scene"
       aria-hidden
       collapsable={false}
       style={{ width: scene.width * scale, height: scene.height * scale }}

@@ -1,8 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { BRAND_COLORS } from '@/components/ui/theme';
+import { BRAND_COLORS, MIN_TARGET_SIZE } from '@/components/ui/theme';
 import type { Size } from '@/rules/geometry';
 import { getStickerFrame } from '@/rules/shareLayout';
 import type { Sticker } from '@/types/share';
@@ -26,6 +26,7 @@ export function StickerHandle({ sticker, photoSize, editor }: StickerHandleProps
       editor.updateSticker({ ...origin, x, y });
     });
   const frame = getStickerFrame(sticker, { x: 0, y: 0, ...photoSize });
+  const padding = Math.max((MIN_TARGET_SIZE - frame.width) / 2, 0);
 
   return (
     <GestureDetector gesture={drag}>
@@ -33,13 +34,15 @@ export function StickerHandle({ sticker, photoSize, editor }: StickerHandleProps
         role="button"
         aria-label={`Select sticker ${sticker.id} on the ${sticker.kind} photo`}
         onPress={() => editor.selectSticker(sticker.id)}
-        hitSlop={12}
-        style={[getFrameStyle(frame, 1), sticker === editor.selectedSticker && styles.selected]}
-      />
+        style={[getFrameStyle(frame, 1), styles.target, { padding, margin: -padding }]}
+      >
+        {sticker === editor.selectedSticker && <View style={styles.selected} />}
+      </Pressable>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  selected: { borderWidth: 2, borderRadius: 6, borderColor: BRAND_COLORS.fuzz },
+  target: { boxSizing: 'content-box' },
+  selected: { flex: 1, borderWidth: 2, borderRadius: 6, borderColor: BRAND_COLORS.fuzz },
 });

@@ -6,7 +6,7 @@ import { useColors } from '@/context/ThemeContext';
 import { getAdjustableProps, type AdjustableValue } from './accessibilityProps';
 import { MIN_TARGET_SIZE } from './theme';
 
-export const SLIDER_THUMB_SIZE = 30;
+export const SLIDER_THUMB_SIZE = 24;
 
 export function ValueSlider(props: AdjustableValue) {
   const colors = useColors();

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Smidge</title>
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,
@@ -16,6 +17,10 @@
       }
       #root {
         display: flex;
+      }
+      /* expo-camera mirrors a webcam's preview, which a phone's back camera never does. */
+      video {
+        transform: none !important;
       }
       * {
         scrollbar-width: none;

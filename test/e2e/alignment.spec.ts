@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { CAMERA_FEED_PATHS, createLaunchOptions } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { measureImageDifference } from './support/images';
+
+test.use({
+  launchOptions: createLaunchOptions(CAMERA_FEED_PATHS.grid),
+  contextOptions: { reducedMotion: 'reduce' },
+});
+
+const BEFORE_SIZES = {
+  'portrait 3:4': { width: 900, height: 1200 },
+  'portrait 9:16': { width: 675, height: 1200 },
+  'landscape 4:3': { width: 1200, height: 900 },
+  'landscape 16:9': { width: 1200, height: 675 },
+};
+// Shifting the grid by 2% of its width gives a difference above 10.
+const MAX_DIFFERENCE = 6;
+
+for (const [shape, size] of Object.entries(BEFORE_SIZES)) {
+  test(`what lines up in the preview lines up in the saved pair: ${shape}`, async ({
+    app,
+    page,
+  }) => {
+    const before = await sharp(await readFile(CAMERA_FEED_PATHS.grid))
+      .resize(size)
+      .toBuffer();
+    await app.createList({ file: before });
+    await app.pressButton('After photo');
+    await app.waitForCamera();
+    const captureViewfinder = (opacity: number) =>
+      page
+        .getByTestId('viewfinder')
+        .screenshot({ style: `[data-testid="before-overlay"] { opacity: ${opacity} !important }` });
+    const overlayImage = await captureViewfinder(1);
+    const previewImage = await captureViewfinder(0);
+
+    const upload = page.waitForRequest((request) => request.method() === 'PUT');
+    await app.takePhoto();
+    const after = (await upload).postDataBuffer();
+
+    const { width, height } = await sharp(after).metadata();
+    expect(width / height).toBeCloseTo(size.width / size.height, 2);
+    expect(await measureImageDifference(overlayImage, before)).toBeLessThan(MAX_DIFFERENCE);
+    expect(await measureImageDifference(previewImage, after)).toBeLessThan(MAX_DIFFERENCE);
+  });
+}
