@@ -1,4 +1,4 @@
-import { LeafIcon, LockIcon, MoonIcon } from '@/components/icons';
+import { LeafIcon, HeartIcon, MoonIcon } from '@/components/icons';
 import { TuftMessage } from '@/components/tuft/TuftMessage';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { AppButton } from '@/components/ui/AppButton';
@@ -31,9 +31,9 @@ export function FirstLaunchPromise() {
           />
           <InfoRow icon={LeafIcon} title="No streaks" detail="Stop any time. Come back any time." />
           <InfoRow
-            icon={LockIcon}
+            icon={HeartIcon}
             title="No judging"
-            detail="Your photos are private unless you share them."
+            detail="Any room is welcome, just as it is."
           />
         </RowGroup>
       </ScrollBody>

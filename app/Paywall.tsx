@@ -8,8 +8,9 @@ import { usePurchases } from '@/components/paywall/usePurchases';
 import { TuftMessage } from '@/components/tuft/TuftMessage';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { AppButton } from '@/components/ui/AppButton';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/AppText';
 import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBar } from '@/components/ui/ScreenBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -23,15 +24,21 @@ export function Paywall({ navigation, route }: ScreenProps<'Paywall'>) {
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const selectedOffer =
     offers.status === 'loaded' ? offers.value.find((offer) => offer.planId === planId) : undefined;
+  const terms = selectedOffer && describeOffer(selectedOffer);
 
   const footer = (
     <ActionFooter>
-      {selectedOffer && (
-        <AppButton
-          title={describeOffer(selectedOffer).action}
-          loading={isPurchasing}
-          onPress={() => purchasePlan(planId)}
-        />
+      {terms && (
+        <>
+          <AppText variant="caption" color="body" centered>
+            {terms.charges}
+          </AppText>
+          <AppButton
+            title={terms.action}
+            loading={isPurchasing}
+            onPress={() => purchasePlan(planId)}
+          />
+        </>
       )}
       {offers.status === 'failed' && (
         <AppButton title="Try again" icon={RetryIcon} onPress={reloadOffers} />
@@ -73,7 +80,7 @@ export function Paywall({ navigation, route }: ScreenProps<'Paywall'>) {
             ))}
           </View>
         )}
-        {selectedOffer && <Notice message={describeOffer(selectedOffer).terms} />}
+        {terms && <Notice message={terms.cancellation} />}
       </ScrollBody>
     </Screen>
   );

@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useServices } from '@/context/ServicesContext';
 
 const DENIED_TEXT = {
-  title: 'The camera is switched off for Smidge',
+  title: 'Camera access is off',
   message:
     'I only use it to see the spot you’re working on. You can allow it in settings, or choose a photo you already have.',
 };

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     overflow: 'hidden',
   },
-  level: { flexGrow: 1, flexBasis: 52 },
+  level: { flexGrow: 1, flexBasis: '20%' },
   buttons: { flexDirection: 'row', gap: 6 },
 });

@@ -54,7 +54,7 @@ export function CheerBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -6 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -8, marginBottom: -2 },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: 14,

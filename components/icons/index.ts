@@ -20,6 +20,7 @@ export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-
 export { default as FocusIcon } from 'lucide-react-native/icons/focus';
 export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
 export { default as HashIcon } from 'lucide-react-native/icons/hash';
+export { default as HeartIcon } from 'lucide-react-native/icons/heart';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';
 export { default as ImagesIcon } from 'lucide-react-native/icons/images';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';

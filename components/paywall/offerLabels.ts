@@ -19,8 +19,11 @@ export function describeOffer({ planId, price, currency, trialDays }: Offer) {
       : `Adds up to ${formatPrice(price * WEEKS_PER_YEAR, currency)} over a year`,
     trial: hasTrial ? `${trialDays} days free` : null,
     action: hasTrial ? 'Start free trial' : `Subscribe for ${charge}`,
-    terms: hasTrial
-      ? `Nothing today. After ${trialDays} days you’re charged ${charge}, then again every ${period}. To pay nothing, cancel in your app store at least a day before the trial ends. Smidge won’t remind you.`
-      : `You’re charged ${charge} today, then again every ${period} until you cancel in your app store.`,
+    charges: hasTrial
+      ? `Nothing today. After ${trialDays} days you’re charged ${charge}, then again every ${period}.`
+      : `You’re charged ${charge} today, then again every ${period}.`,
+    cancellation: hasTrial
+      ? 'To pay nothing, cancel in your app store at least a day before the trial ends. Smidge won’t remind you.'
+      : 'It renews until you cancel in your app store, which you can do at any time.',
   };
 }

@@ -24,18 +24,6 @@ export function LevelPicker({ level, onChange }: LevelPickerProps) {
         {detail}
       </AppText>
       <View style={styles.track}>
-        <View style={[StyleSheet.absoluteFill, styles.stops]}>
-          {OVERWHELM_LEVELS.map((stop) => (
-            <View
-              key={stop}
-              style={[
-                styles.stop,
-                stop === level && [styles.selectedStop, { borderColor: colors.mediumSurface }],
-                { backgroundColor: stop <= level ? colors.action : colors.outline },
-              ]}
-            />
-          ))}
-        </View>
         <View style={styles.slider}>
           <ValueSlider
             label="How much today?"
@@ -46,6 +34,19 @@ export function LevelPicker({ level, onChange }: LevelPickerProps) {
             step={1}
             onChange={(value) => onChange(value as OverwhelmLevel)}
           />
+        </View>
+        <View style={[StyleSheet.absoluteFill, styles.stops]}>
+          {OVERWHELM_LEVELS.map((stop) => (
+            <View key={stop} style={styles.stopCell}>
+              <View
+                style={[
+                  stop === level ? styles.selectedStop : styles.stop,
+                  { backgroundColor: stop <= level ? colors.action : colors.outline },
+                  stop === level && { boxShadow: `0 0 0 5px ${colors.mediumSurface}` },
+                ]}
+              />
+            </View>
+          ))}
         </View>
       </View>
       <View role="radiogroup" aria-label="Amount" style={styles.labels}>
@@ -77,9 +78,10 @@ const styles = StyleSheet.create({
   // The padding and margin put the thumb's end positions over the centers of the outer labels.
   track: { marginTop: 8, paddingHorizontal: '10%' },
   slider: { marginHorizontal: -SLIDER_THUMB_SIZE / 2 },
-  stops: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  stops: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
+  stopCell: { flex: 1, alignItems: 'center' },
   stop: { width: 12, height: 12, borderRadius: 6 },
-  selectedStop: { width: 44, height: 44, borderWidth: 5, borderRadius: 22 },
+  selectedStop: { width: 34, height: 34, borderRadius: 17 },
   labels: { flexDirection: 'row' },
   label: { flex: 1, minHeight: MIN_TARGET_SIZE },
   labelText: { fontSize: 13 },

@@ -12,9 +12,12 @@ export function formatFullDate(time: number): string {
   return format(time, 'MMM d, yyyy');
 }
 
+function formatDay(time: number): string {
+  return isToday(time) ? 'Today' : format(time, 'MMM d');
+}
+
 export function formatShortDate(time: number): string {
-  if (isToday(time)) return 'Today';
-  return isThisYear(time) ? format(time, 'MMM d') : formatFullDate(time);
+  return isThisYear(time) ? formatDay(time) : formatFullDate(time);
 }
 
 export function formatSessionTitle({ tags }: Pick<SessionSummary, 'tags'>): string {
@@ -39,7 +42,5 @@ function describeProgress({ status, doneCount }: SessionSummary): string | null 
 }
 
 export function formatSessionDetail(session: SessionSummary): string {
-  return [formatShortDate(session.createdAt), describeProgress(session)]
-    .filter(Boolean)
-    .join(' · ');
+  return [formatDay(session.createdAt), describeProgress(session)].filter(Boolean).join(' · ');
 }

@@ -59,16 +59,8 @@ export function StickerControls({ editor }: StickerControlsProps) {
         </View>
       )}
       <View style={styles.row}>
-        <Chip
-          title="Cover on before"
-          icon={StickerIcon}
-          onPress={() => editor.addSticker('before')}
-        />
-        <Chip
-          title="Cover on after"
-          icon={StickerIcon}
-          onPress={() => editor.addSticker('after')}
-        />
+        <Chip title="Cover before" icon={StickerIcon} onPress={() => editor.addSticker('before')} />
+        <Chip title="Cover after" icon={StickerIcon} onPress={() => editor.addSticker('after')} />
       </View>
     </View>
   );
@@ -77,5 +69,5 @@ export function StickerControls({ editor }: StickerControlsProps) {
 const styles = StyleSheet.create({
   controls: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, minHeight: 44 },
-  buttons: { gap: 5 },
+  buttons: { gap: 4 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { LiveRegion } from '@/components/ui/LiveRegion';
@@ -6,13 +6,17 @@ import { LiveRegion } from '@/components/ui/LiveRegion';
 import type { TuftMood } from './moods';
 import { Tuft } from './Tuft';
 
+/** Tuft shrinks on windows shorter than this, to leave room for the text. */
+const FULL_SIZE_HEIGHT = 844;
+
 type TuftMessageProps = { mood: TuftMood; title: string; message?: string; tuftSize?: number };
 
 /** The content of an empty, waiting or failed state. */
 export function TuftMessage({ mood, title, message, tuftSize = 150 }: TuftMessageProps) {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Tuft mood={mood} size={tuftSize} />
+      <Tuft mood={mood} size={tuftSize * Math.min(height / FULL_SIZE_HEIGHT, 1)} />
       <LiveRegion message={title} style={styles.texts}>
         <AppText variant="title" role="heading" centered>
           {title}

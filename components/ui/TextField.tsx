@@ -19,6 +19,8 @@ export function TextField({ label, icon: Icon, error, ...inputProps }: TextField
       <Input
         aria-label={label}
         leftIcon={<Icon size={20} color={colors.secondary} />}
+        inputStyle={inputProps.multiline && styles.multilineInput}
+        leftIconContainerStyle={inputProps.multiline && styles.multilineIcon}
         {...inputProps}
       />
       <LiveRegion message={error}>
@@ -34,5 +36,7 @@ export function TextField({ label, icon: Icon, error, ...inputProps }: TextField
 
 const styles = StyleSheet.create({
   label: { marginBottom: 6 },
+  multilineInput: { minHeight: 116, textAlignVertical: 'top' },
+  multilineIcon: { alignSelf: 'flex-start' },
   error: { marginTop: 6 },
 });

@@ -1,10 +1,3 @@
-import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { loadAsync } from 'expo-font';
-
-import { FONTS } from '@/components/ui/theme';
 import { devSettings } from '@/dev/devSettings';
 import { devBilling } from '@/dev/standIns/devBilling';
 import { devFocusMode } from '@/dev/standIns/devFocusMode';
@@ -12,6 +5,7 @@ import type { Services } from '@/services/interfaces/services';
 import { createCheerFeedback } from '@/services/phone/cheerFeedback';
 
 import { browserFileSharing, browserPhotoLibrary } from './downloads';
+import { loadAssets } from './loadAssets';
 import { browserPasskeyAuthenticator } from './passkeyAuthenticator';
 import { browserPhotoFiles } from './photoFiles';
 import { browserPhotoPicker } from './photoPicker';
@@ -21,13 +15,7 @@ const TOKEN_KEY = 'dev.token';
 
 export function setUpBrowser(): Services {
   devSettings.setState(Object.fromEntries(new URLSearchParams(location.search)));
-  // Phone builds embed these fonts.
-  void loadAsync({
-    [FONTS.regular]: Nunito_400Regular,
-    [FONTS.semiBold]: Nunito_600SemiBold,
-    [FONTS.bold]: Nunito_700Bold,
-    [FONTS.extraBold]: Nunito_800ExtraBold,
-  });
+  loadAssets();
 
   return {
     // An exported build is served by the dev server itself.

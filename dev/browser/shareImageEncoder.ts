@@ -5,9 +5,11 @@ import { getAspectRatio, getCenterCrop } from '@/rules/geometry';
 import type { ShareImageEncoder } from '@/services/interfaces/shareImageEncoder';
 import type { ShareElement } from '@/types/share';
 
-async function loadBitmap(source: string | number) {
-  const response = await fetch(typeof source === 'string' ? source : Asset.fromModule(source).uri);
-  return createImageBitmap(await response.blob());
+async function loadImage(source: string | number) {
+  const image = new Image();
+  image.src = typeof source === 'string' ? source : Asset.fromModule(source).uri;
+  await image.decode();
+  return image;
 }
 
 async function drawElement(context: OffscreenCanvasRenderingContext2D, element: ShareElement) {
@@ -27,11 +29,11 @@ async function drawElement(context: OffscreenCanvasRenderingContext2D, element: 
     return;
   }
 
-  const bitmap = await loadBitmap(element.source);
-  const crop = getCenterCrop(bitmap, getAspectRatio(element.frame));
+  const image = await loadImage(element.source);
+  const crop = getCenterCrop(image, getAspectRatio(element.frame));
   context.save();
   context.clip();
-  context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
+  context.drawImage(image, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
   context.restore();
 }
 

@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
   },
   phone: { width: 390, height: 844, maxHeight: '100%', borderRadius: 20, overflow: 'hidden' },
   fill: { flex: 1 },
-  sidePanel: { width: 320, maxHeight: '100%', borderRadius: 12, overflow: 'hidden' },
+  sidePanel: { width: 350, maxHeight: '100%', borderRadius: 12, overflow: 'hidden' },
   topPanel: { maxHeight: '45%' },
 });

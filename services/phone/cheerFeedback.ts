@@ -8,11 +8,16 @@ import stepSound3 from '@/assets/sounds/step-3.wav';
 import stepSound4 from '@/assets/sounds/step-4.wav';
 import type { CheerFeedback, CheerKind } from '@/services/interfaces/cheerFeedback';
 
+export const CHEER_SOUNDS: Record<CheerKind, number[]> = {
+  step: [stepSound1, stepSound2, stepSound3, stepSound4],
+  celebration: [celebrationSound],
+};
+
 async function createPlayers(): Promise<Record<CheerKind, AudioPlayer[]>> {
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
   return {
-    step: [stepSound1, stepSound2, stepSound3, stepSound4].map((sound) => createAudioPlayer(sound)),
-    celebration: [createAudioPlayer(celebrationSound)],
+    step: CHEER_SOUNDS.step.map((sound) => createAudioPlayer(sound)),
+    celebration: CHEER_SOUNDS.celebration.map((sound) => createAudioPlayer(sound)),
   };
 }
 

@@ -142,7 +142,7 @@ test.describe('without the camera permission', () => {
   test('acceptance 11: denied camera access has a way forward', async ({ app }) => {
     await app.pressButton('Start with a photo');
 
-    await expect(app.getText('The camera is switched off for Smidge')).toBeVisible();
+    await expect(app.getText('Camera access is off')).toBeVisible();
     await expect(app.getButton('Choose from library')).toBeVisible();
     await expect(app.getButton('Open settings')).toBeVisible();
   });

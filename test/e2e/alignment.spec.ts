@@ -8,6 +8,7 @@ import { measureImageDifference } from './support/images';
 
 test.use({
   launchOptions: createLaunchOptions(CAMERA_FEED_PATHS.grid),
+  deviceScaleFactor: 3,
   contextOptions: { reducedMotion: 'reduce' },
 });
 
@@ -17,8 +18,16 @@ const BEFORE_SIZES = {
   'landscape 4:3': { width: 1200, height: 900 },
   'landscape 16:9': { width: 1200, height: 675 },
 };
-// Shifting the grid by 2% of its width gives a difference above 10.
 const MAX_DIFFERENCE = 6;
+
+test('the comparison detects a shift of 1% of the width', async () => {
+  const cropGrid = (left: number) =>
+    sharp(CAMERA_FEED_PATHS.grid).extract({ left, top: 0, width: 900, height: 1200 }).toBuffer();
+
+  const difference = await measureImageDifference(await cropGrid(0), await cropGrid(9));
+
+  expect(difference).toBeGreaterThan(MAX_DIFFERENCE);
+});
 
 for (const [shape, size] of Object.entries(BEFORE_SIZES)) {
   test(`what lines up in the preview lines up in the saved pair: ${shape}`, async ({

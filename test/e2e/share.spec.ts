@@ -59,7 +59,7 @@ test('a covered part is gone from the pixels, also after a change of layout', as
 });
 
 test('a sticker can be dragged over what it has to cover', async ({ app, page }) => {
-  await app.pressButton('Cover on after');
+  await app.pressButton('Cover after');
   const { x, y, width, height } = await page.getByTestId('share-after-photo').boundingBox();
 
   await app.getButton(/^Select sticker/).hover();
@@ -72,8 +72,8 @@ test('a sticker can be dragged over what it has to cover', async ({ app, page })
   ).toBeNull();
 });
 
-test('the image is made without the server, and has no metadata', async ({ app, page }) => {
-  await page.route('**/v1/**', (route) => route.abort());
+test('the image is made offline, and has no metadata', async ({ app, context }) => {
+  await context.setOffline(true);
 
   const { exif, xmp, iptc } = await sharp(await app.downloadFile('Share this picture')).metadata();
 

@@ -11,7 +11,7 @@ export const test = baseTest.extend<{
 }>({
   async signedOutApp({ page }, provideFixture) {
     const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    page.on('pageerror', (error) => pageErrors.push(error.message));
     await provideFixture(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },

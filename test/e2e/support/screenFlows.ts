@@ -121,7 +121,7 @@ async function visitGallery(app: AppDriver, inspectScreen: InspectScreen) {
   await app.pressButton('Share');
   await inspectScreen('share', 'Share this picture');
   await app.page.getByRole('radio', { name: 'Story' }).click();
-  await app.pressButton('Cover on before');
+  await app.pressButton('Cover before');
   await inspectScreen('share-sticker', 'Share this picture');
 }
 
