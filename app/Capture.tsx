@@ -5,7 +5,7 @@ import { CameraSlider } from '@/components/capture/CameraSlider';
 import { useSavePhoto } from '@/components/capture/useSavePhoto';
 import { ZoomIcon } from '@/components/icons';
 import { TagPicker } from '@/components/sessions/TagPicker';
-import { useCaptureDraft } from '@/context/CaptureDraftContext';
+import { useCaptureChoices } from '@/context/CaptureChoicesContext';
 import type { ScreenProps } from '@/types/navigation';
 import type { SourcePhoto } from '@/types/session';
 
@@ -14,7 +14,7 @@ const VIEWFINDER_ASPECT_RATIO = 3 / 4;
 
 export function Capture({ navigation, route }: ScreenProps<'Capture'>) {
   const retakenSessionId = route.params?.sessionId;
-  const { tags, updateDraft } = useCaptureDraft();
+  const { tags, updateChoices } = useCaptureChoices();
   const savePhoto = useSavePhoto();
   const [zoomPercent, setZoomPercent] = useState(0);
 
@@ -36,7 +36,7 @@ export function Capture({ navigation, route }: ScreenProps<'Capture'>) {
       followsDeviceOrientation
       onPhoto={acceptPhoto}
       toolbar={
-        !retakenSessionId && <TagPicker tags={tags} onChange={(tags) => updateDraft({ tags })} />
+        !retakenSessionId && <TagPicker tags={tags} onChange={(tags) => updateChoices({ tags })} />
       }
       slider={
         <CameraSlider

@@ -1,5 +1,6 @@
 import { HomeBar } from '@/components/home/HomeBar';
 import { LevelCard } from '@/components/home/LevelCard';
+import { PhotoDraftRow } from '@/components/home/PhotoDraftRow';
 import { RecentSessions } from '@/components/home/RecentSessions';
 import { StatusNotices } from '@/components/home/StatusNotices';
 import { CameraIcon } from '@/components/icons';
@@ -20,6 +21,7 @@ export function Home() {
     <Screen header={<HomeBar />} footer={footer}>
       <ScrollBody>
         <LevelCard />
+        <PhotoDraftRow />
         <RecentSessions />
         <StatusNotices />
       </ScrollBody>

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { useIsCalm } from '@/context/CalmContext';
-import { CaptureDraftProvider } from '@/context/CaptureDraftContext';
+import { CaptureChoicesProvider } from '@/context/CaptureChoicesContext';
 import { CheerProvider } from '@/context/CheerContext';
 import { useStoreState } from '@/context/StoreContext';
 import { useColors } from '@/context/ThemeContext';
@@ -52,7 +52,7 @@ export function Navigator() {
 
   // `getComponent` defers evaluating a screen's modules until it is first shown.
   return (
-    <CaptureDraftProvider key={authStatus}>
+    <CaptureChoicesProvider key={authStatus}>
       <CheerProvider>
         <NavigationContainer
           theme={theme}
@@ -99,6 +99,6 @@ export function Navigator() {
           </Stack.Navigator>
         </NavigationContainer>
       </CheerProvider>
-    </CaptureDraftProvider>
+    </CaptureChoicesProvider>
   );
 }

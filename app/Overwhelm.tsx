@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBar } from '@/components/ui/ScreenBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { useCaptureDraft } from '@/context/CaptureDraftContext';
+import { useCaptureChoices } from '@/context/CaptureChoicesContext';
 import { useServices } from '@/context/ServicesContext';
 import { useActions } from '@/context/StoreContext';
 import { useToast } from '@/context/ToastContext';
@@ -23,8 +23,8 @@ export function Overwhelm({ navigation, route }: ScreenProps<'Overwhelm'>) {
   const { createSession } = useActions();
   const { photoCache } = useServices();
   const { showToast } = useToast();
-  const { tags, level, updateDraft, clearDraft } = useCaptureDraft();
-  const { photoPromise, errorMessage } = usePreparedDraft(source);
+  const { tags, level, updateChoices, resetChoices } = useCaptureChoices();
+  const { photoPromise, errorMessage } = usePreparedDraft(source, tags);
 
   const [makeList, isMakingList] = useAsyncAction(
     async () => {
@@ -34,7 +34,7 @@ export function Overwhelm({ navigation, route }: ScreenProps<'Overwhelm'>) {
         overwhelmLevel: level,
       });
       resetAboveHome(navigation, 'Checklist', sessionId);
-      clearDraft();
+      resetChoices();
       photoCache.clearCachedPhotos();
     },
     (error) => showToast(describePhotoError(error)),
@@ -59,12 +59,12 @@ export function Overwhelm({ navigation, route }: ScreenProps<'Overwhelm'>) {
     <Screen header={<ScreenBar title="How much today?" />} footer={footer}>
       {errorMessage ? (
         <ScrollBody centered>
-          <TuftMessage mood="idle" title="I couldn’t open that one" message={errorMessage} />
+          <TuftMessage mood="idle" title="I couldn’t use that one" message={errorMessage} />
         </ScrollBody>
       ) : (
         <ScrollBody>
           <DraftPhoto uri={source.uri} tags={tags} />
-          <LevelPicker level={level} onChange={(level) => updateDraft({ level })} />
+          <LevelPicker level={level} onChange={(level) => updateChoices({ level })} />
           <Footnote icon={LockIcon} text="Your photo is private to your account." />
         </ScrollBody>
       )}

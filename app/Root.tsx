@@ -16,6 +16,7 @@ import type { AppStore } from '@/store/createAppStore';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
+import { useRenewalCheck } from './useRenewalCheck';
 import { useSyncTriggers } from './useSyncTriggers';
 
 void preventAutoHideAsync();
@@ -24,7 +25,8 @@ type RootProps = { services: Services; store: AppStore };
 
 export function Root({ services, store }: RootProps) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  useSyncTriggers(store, services);
+  useSyncTriggers(store);
+  useRenewalCheck(store, services.billing);
 
   return (
     <GestureHandlerRootView>

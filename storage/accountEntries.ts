@@ -2,7 +2,7 @@ import type { Account } from '@/types/account';
 import type { SessionSummary } from '@/types/session';
 
 import { listKeys, readEntry, writeEntry } from './entries';
-import type { AccountEntries, HomeEntry, SettingsEntry, SyncEntry } from './formats';
+import type { AccountEntries, DraftEntry, HomeEntry, SettingsEntry, SyncEntry } from './formats';
 import { getAccountKey, getEpochPrefix, getUserPrefix } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 
@@ -35,9 +35,10 @@ export function readAccount(storage: KeyValueStorage, userId: string): Promise<A
 
 /** `entries` has a default in place of each entry in `missingNames`. */
 export async function readAccountEntries(storage: KeyValueStorage, account: Account) {
-  const [settings, home, sync] = await Promise.all([
+  const [settings, home, draft, sync] = await Promise.all([
     readEntry<SettingsEntry>(storage, getEntryKey(account, 'settings')),
     readEntry<HomeEntry>(storage, getEntryKey(account, 'home')),
+    readEntry<DraftEntry>(storage, getEntryKey(account, 'draft')),
     readEntry<SyncEntry>(storage, getEntryKey(account, 'sync')),
   ]);
   const entries: AccountEntries = {
@@ -46,6 +47,7 @@ export async function readAccountEntries(storage: KeyValueStorage, account: Acco
     home: home
       ? { ...home, recentSessions: home.recentSessions.map(resetPlanningStatus) }
       : EMPTY_HOME,
+    draft: draft ?? { photoDraft: null },
     sync: sync ? { ...sync, isResyncRequired: sync.isResyncRequired || !settings } : INITIAL_SYNC,
   };
   const stored = { settings, home, sync };

@@ -2,7 +2,7 @@
 import type { Account, SettingRecord } from '@/types/account';
 import type { OverwhelmLevel } from '@/types/plan';
 import type { SessionRecords } from '@/types/records';
-import type { PlanState, SessionSummary } from '@/types/session';
+import type { PhotoDraft, PlanState, SessionSummary } from '@/types/session';
 
 export const FORMAT_VERSION = 1;
 
@@ -38,11 +38,14 @@ export type HomeEntry = {
   hasDirtySessions: boolean;
 };
 
+export type DraftEntry = { photoDraft: PhotoDraft | null };
+
 /** The fixed-size entries of an account. Launch reads nothing else. */
 export type AccountEntries = {
   account: Account;
   settings: SettingsEntry;
   home: HomeEntry;
+  draft: DraftEntry;
   sync: SyncEntry;
 };
 

@@ -57,9 +57,21 @@ export type PhotoActions = {
   resolvePhotoUri(sessionId: string, photoId: string, size: PhotoSize): Promise<string | null>;
 };
 
+export type DraftActions = {
+  /** Replaces any earlier draft. Rejects if the disk is full. */
+  savePhotoDraft(photo: PreparedPhoto, tags: string[]): Promise<void>;
+  resolvePhotoDraftUri(): Promise<string | null>;
+  discardPhotoDraft(): Promise<void>;
+};
+
 export type SyncActions = {
   /** Pushes, pulls, uploads and plans now. Resolves when the attempt ends, and never rejects. */
   syncNow(): Promise<void>;
 };
 
-export type Actions = AccountActions & SessionActions & StepActions & PhotoActions & SyncActions;
+export type Actions = AccountActions &
+  SessionActions &
+  StepActions &
+  PhotoActions &
+  DraftActions &
+  SyncActions;

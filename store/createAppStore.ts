@@ -7,6 +7,7 @@ import { createDeviceState } from './account/deviceState';
 import { createAccountActions } from './accountActions';
 import type { Actions } from './actions';
 import type { StoreContext, StoreDependencies } from './dependencies';
+import { createDraftActions } from './draftActions';
 import { createPhotoActions } from './photoActions';
 import { createSessionActions } from './sessionActions';
 import { createSessionEditor } from './sessionEditor';
@@ -51,6 +52,7 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
       ...createSessionActions(context, editor),
       ...createStepActions(context, editor),
       ...createPhotoActions(context, editor),
+      ...createDraftActions(context, editor),
       syncNow: async () => lifecycle.getRuntime()?.engine.syncNow(),
     },
     api: lifecycle.api,

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/rules/settings';
 import type { Account, Settings } from '@/types/account';
-import type { Session, SessionSummary } from '@/types/session';
+import type { PhotoDraft, Session, SessionSummary } from '@/types/session';
 
 export type StoreState = {
   authStatus: 'loading' | 'signed_out' | 'signed_in';
@@ -19,6 +19,7 @@ export type StoreState = {
   loadedSessions: Record<string, Session | null>;
   /** Tags, most recently used first. */
   recentTags: string[];
+  photoDraft: PhotoDraft | null;
   /** Incremented when a photo is downloaded. A view that got no URI can then ask again. */
   photoDownloadCount: number;
   /** True if the last request failed to reach the API. */
@@ -39,6 +40,7 @@ export const EMPTY_ACCOUNT_STATE = {
   allSessions: null,
   loadedSessions: {},
   recentTags: [],
+  photoDraft: null,
   photoDownloadCount: 0,
   isInitialSyncPending: false,
   hasUnsyncedChanges: false,

@@ -1,5 +1,5 @@
 import { canStartSession } from '@/rules/entitlement';
-import type { Billing, StoreEntitlement } from '@/services/interfaces/billing';
+import type { StoreEntitlement } from '@/services/interfaces/billing';
 
 import type { AppStore } from './createAppStore';
 
@@ -12,13 +12,4 @@ export async function submitReceipt(
   const account = await api.submitPurchase(receipt);
   actions.updateAccount(account);
   return canStartSession(account.entitlement);
-}
-
-/** Reports a renewal, or a purchase whose receipt never reached the server. */
-export async function reconcileEntitlement(store: AppStore, billing: Billing): Promise<void> {
-  const storeEntitlement = await billing.getEntitlement();
-  const { account } = store.state.getState();
-  if (account && account.entitlement.status !== storeEntitlement.status) {
-    await submitReceipt(store, storeEntitlement);
-  }
 }

@@ -18,6 +18,9 @@ export type SourcePhoto = { uri: string; cameraZoom: number };
 /** Upright JPEG files in the cache, within the size limits and without metadata. */
 export type PreparedPhoto = Omit<Photo, 'photoId'> & { uri: string; thumbnailUri: string };
 
+/** A photo between the shutter and "Make my list". It never leaves the device. */
+export type PhotoDraft = Pick<Photo, 'photoId' | 'cameraZoom'> & { tags: string[] };
+
 export type Step = PlannedStep & {
   id: string;
   parentStepId: string | null;

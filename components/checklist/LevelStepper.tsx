@@ -21,6 +21,7 @@ export function LevelStepper() {
   const level = useSessionValue((session) => session.overwhelmLevel);
   const beforePhoto = useSessionValue((session) => session.beforePhoto);
   const isGenericPlan = useSessionValue((session) => session.plan?.scene !== 'mess');
+  const isCompleted = useSessionValue((session) => session.status === 'completed');
   const lowerLevel = OVERWHELM_LEVELS.find((other) => other === level - 1);
   const higherLevel = OVERWHELM_LEVELS.find((other) => other === level + 1);
   const { title } = LEVEL_LABELS[level];
@@ -42,13 +43,13 @@ export function LevelStepper() {
         <Chip
           title="Less"
           icon={MinusIcon}
-          disabled={!lowerLevel}
+          disabled={isCompleted || !lowerLevel}
           onPress={() => lowerLevel && setOverwhelmLevel(sessionId, lowerLevel)}
         />
         <Chip
           title="More"
           icon={PlusIcon}
-          disabled={!higherLevel}
+          disabled={isCompleted || !higherLevel}
           onPress={() => higherLevel && setOverwhelmLevel(sessionId, higherLevel)}
         />
       </View>

@@ -13,9 +13,10 @@ import { phoneShareImageEncoder } from './shareImageEncoder';
 import { phoneSystemSettings } from './systemSettings';
 import { phoneTokenStore } from './tokenStore';
 
-/** Call once, at launch. */
+/** Call once, at launch. Also deletes the temporary files of earlier launches. */
 export function createPhoneServices(): DeviceServices {
   deleteOrphanedShares();
+  phonePhotoCache.clearCachedPhotos();
   return {
     cheerFeedback: createCheerFeedback(),
     crashReporter: createCrashReporter(),

@@ -7,7 +7,7 @@ import { reuseFields, reuseItems, reuseValue } from './structuralSharing';
 
 export function projectAccountEntries(
   previous: StoreState,
-  { account, settings, home, sync }: AccountEntries,
+  { account, settings, home, draft, sync }: AccountEntries,
 ): Partial<StoreState> {
   return {
     account,
@@ -16,6 +16,7 @@ export function projectAccountEntries(
     fuzz: sync.isInitialSyncPending ? Math.max(home.fuzz, account.fuzz) : home.fuzz,
     recentSessions: reuseItems(previous.recentSessions, home.recentSessions),
     recentTags: reuseValue(previous.recentTags, home.recentTags),
+    photoDraft: draft.photoDraft,
     isInitialSyncPending: sync.isInitialSyncPending,
     hasUnsyncedChanges: home.hasDirtySessions || settings.dirtyNames.length > 0,
   };

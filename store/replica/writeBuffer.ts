@@ -6,7 +6,7 @@ import type { StoreContext } from '@/store/dependencies';
 import type { Account } from '@/types/account';
 
 // The cursor goes last, so it is never stored ahead of the records that it covers.
-const ENTRY_WRITE_ORDER = ['settings', 'account', 'home', 'sync'] as const;
+const ENTRY_WRITE_ORDER = ['settings', 'account', 'home', 'draft', 'sync'] as const;
 
 /** Holds each change from when it is made until the device has stored it. */
 export function createWriteBuffer(

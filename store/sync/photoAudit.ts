@@ -22,6 +22,8 @@ export async function auditPhotoFiles({
 
     const summaries = replica.catalog.listSummaries();
     const referencedIds = new Set(summaries.flatMap(listSummaryPhotoIds));
+    const { photoDraft } = replica.entries.draft;
+    if (photoDraft) referencedIds.add(photoDraft.photoId);
     const orphans = files.filter(({ photoId }) => !referencedIds.has(photoId));
     for (const { userId, photoId } of orphans) await photoFiles.deletePhoto(userId, photoId);
     return summaries

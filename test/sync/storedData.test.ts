@@ -18,7 +18,7 @@ async function restartWithDamage(device: TestDevice, keySuffix: string, damage =
   await device.restart();
 }
 
-test("launch has Home's data after five reads and no request, with 1,000 sessions", async () => {
+test("launch has Home's data after six reads and no request, with 1,000 sessions", async () => {
   const device = await startDevice();
   await seedDevice(device, 1000);
   const { fuzz, account, settings, recentSessions, recentTags } = device.state;
@@ -29,7 +29,7 @@ test("launch has Home's data after five reads and no request, with 1,000 session
 
   expect(device.state).toMatchObject({ fuzz, account, settings, recentSessions, recentTags });
   const methods = device.disk.calls.map(({ method }) => method);
-  expect(methods.sort()).toEqual([...Array(5).fill('getItem'), 'readToken']);
+  expect(methods.sort()).toEqual([...Array(6).fill('getItem'), 'readToken']);
   expect(device.network.requests).toEqual([]);
 });
 

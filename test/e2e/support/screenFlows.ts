@@ -38,7 +38,7 @@ async function visitPlanning(app: AppDriver, inspectScreen: InspectScreen) {
   await app.waitForCamera();
   await inspectScreen('capture', LONGEST_TAG);
   await app.pickPhoto(Buffer.from('not an image'));
-  await inspectScreen('unreadable-photo', 'I couldn’t open that one');
+  await inspectScreen('unreadable-photo', 'I couldn’t use that one');
   await app.pressButton('Pick another photo');
   await app.takePhoto();
   await inspectScreen('overwhelm', 'Make my list');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import axios from 'axios';
 
 import { pressControl, renderApp } from '@/test/phone/support/renderApp';
 
@@ -29,4 +30,14 @@ test('past sessions open after the subscription has expired', async () => {
   await pressControl('button', /Kitchen/);
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+});
+
+test('a renewal that the server does not know of is reported to it', async () => {
+  const billing = { getEntitlement: async () => ({ status: 'active', receipt: 'renewal' }) };
+
+  await renderApp({ entitlement: 'expired', billing });
+
+  expect(axios.defaults.adapter).toHaveBeenCalledWith(
+    expect.objectContaining({ url: '/v1/purchases', data: '{"receipt":"renewal"}' }),
+  );
 });

@@ -5,11 +5,11 @@ import axios from 'axios';
 
 import { Root } from '@/app/Root';
 import { createSampleRecords } from '@/dev/samples/sampleRecords';
+import { listPhotoIds } from '@/rules/records';
 import { createAppStore } from '@/store/createAppStore';
 import { createMemoryKeyValueStorage } from '@/test/support/memoryKeyValueStorage';
 import { createMemoryPhotoFiles, SAMPLE_PHOTO } from '@/test/support/memoryPhotoFiles';
 import { createMemoryTokenStore } from '@/test/support/memoryTokenStore';
-import { listPhotoIds } from '@/rules/records';
 
 const SESSION_ID = randomUUID();
 
@@ -67,6 +67,7 @@ export async function renderApp({
   isCompleted = false,
   entitlement = 'active',
   focusMode = null,
+  billing = null,
 } = {}) {
   jest.useFakeTimers();
   const account = {
@@ -86,7 +87,7 @@ export async function renderApp({
 
   const services = {
     apiUrl: 'http://localhost',
-    billing: null,
+    billing,
     focusMode,
     cheerFeedback: { playSound: createAsyncMock(), playHaptic: createAsyncMock() },
     crashReporter: { reportError: jest.fn() },
