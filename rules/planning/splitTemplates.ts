@@ -50,6 +50,11 @@ const CHORE_TEMPLATES = [
     'Wash the rest of the dishes',
   ),
   createTemplate(
+    '(?:empty|unload) (?:the )?dishwasher',
+    'Put away two dishes from the dishwasher',
+    'Put away the rest of the dishes from the dishwasher',
+  ),
+  createTemplate(
     '(?:do (?:the |my )?)?(?:laundry|washing)',
     'Carry one armful of laundry to the washing machine',
     'Put the laundry in the machine, then start the wash',

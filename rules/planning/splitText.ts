@@ -127,7 +127,11 @@ export function splitText(input: string, ancestorSteps: string[]): TextPair {
   const isValidChild = (child: string) =>
     child.length <= MAX_STEP_TEXT_LENGTH && !usedKeys.includes(getStepKey(child));
 
-  const [first, second] =
-    listCandidatePairs(text).find((pair) => pair.every(isValidChild)) ?? splitByQuoting(text);
-  return [capitalizeText(first), capitalizeText(second)];
+  const pairs = listCandidatePairs(text).map(([first, second]): TextPair => [
+    capitalizeText(first),
+    capitalizeText(second),
+  ]);
+  return (
+    pairs.find((pair) => pair[0] !== pair[1] && pair.every(isValidChild)) ?? splitByQuoting(text)
+  );
 }

@@ -57,6 +57,10 @@ test('a pet is not treated as an object to pick up', () => {
   );
 });
 
+test('a repeated verb does not give two equal children', () => {
+  expect(new Set(splitText('Rinse and rinse the cloth', [])).size).toBe(2);
+});
+
 test('the user’s own words are not filtered', () => {
   expect(splitText('Wipe the filthy desk', [])[0]).toBe('Wipe the left half of the filthy desk');
 });
