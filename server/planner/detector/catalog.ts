@@ -7,7 +7,7 @@ export type ClutterEntry = {
   weight: number;
   /** Overrides the default for labels that the detector often gets wrong. */
   minScore?: number;
-  /** `{object}` is like "two cups". `{from}` and `{on}` are like "from the desk" or "on the left". */
+  /** `{object}` becomes "two cups"; `{from}` and `{on}`, "from the desk" or "on the left". */
   template: string;
   /** Adds steps to wash and dry it. */
   isDish?: true;

@@ -13,7 +13,9 @@ export function createDetectorPlanner(detectObjects: DetectObjects): Planner {
     async createPlan(input, signal) {
       const reading = readScene(await detectObjects(input.photo, signal));
       const candidates = await writeSteps(input.photo, reading);
-      return { ...buildPlan({ scene: reading.scene, candidates }, input), notice: NOTICE };
+      // A list made only of filler steps would say nothing about the photo.
+      const scene = reading.scene === 'mess' && candidates.length === 0 ? 'tidy' : reading.scene;
+      return { ...buildPlan({ scene, candidates }, input), notice: NOTICE };
     },
 
     async splitStep(input) {
