@@ -2,32 +2,32 @@ import type { RouteProp } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { SessionProvider } from '@/context/SessionContext';
+import { StoreProvider } from '@/context/StoreContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import type { RouteParams } from '@/types/navigation';
 
 import { DeletedSession } from './DeletedSession';
+import { useScreenStore } from './useScreenStore';
 
 const DARK_ROUTES: (keyof RouteParams)[] = ['Capture', 'AfterCapture', 'Celebration', 'Viewer'];
 
 type RouteLayoutProps = PropsWithChildren<{ route: RouteProp<RouteParams> }>;
 
-/** Provides the session that a route names, and the dark theme to routes that always use it. */
+/** Provides a screen with its store, the session that its route names, and its theme. */
 export function RouteLayout({ route: { name, params }, children }: RouteLayoutProps) {
-  const content =
-    params && 'sessionId' in params ? (
+  const store = useScreenStore();
+  let content = children;
+  if (params && 'sessionId' in params) {
+    content = (
       <SessionProvider
         key={params.sessionId}
         sessionId={params.sessionId}
         deletedFallback={<DeletedSession />}
       >
-        {children}
+        {content}
       </SessionProvider>
-    ) : (
-      children
     );
-  return DARK_ROUTES.includes(name) ? (
-    <ThemeProvider scheme="dark">{content}</ThemeProvider>
-  ) : (
-    content
-  );
+  }
+  if (DARK_ROUTES.includes(name)) content = <ThemeProvider scheme="dark">{content}</ThemeProvider>;
+  return <StoreProvider value={store}>{content}</StoreProvider>;
 }

@@ -11,7 +11,12 @@ const { outdir } = parseArgs({
 }).values;
 
 buildSync({
-  entryPoints: ['server/main.ts', 'server/setEntitlement.ts'],
+  entryPoints: [
+    'server/main.ts',
+    'server/setEntitlement.ts',
+    'server/planner/detector/inferenceProcess.ts',
+  ],
+  entryNames: '[name]',
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,

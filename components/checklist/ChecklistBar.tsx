@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { FuzzCounter } from '@/components/cheer/FuzzCounter';
 import { formatSessionTitle } from '@/components/sessions/sessionLabels';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -14,7 +16,8 @@ function describeRemainingTime({ plan, status, steps }: Session): string | undef
 type ChecklistBarProps = { title?: string };
 
 export function ChecklistBar({ title }: ChecklistBarProps) {
-  const session = useSession();
+  // The ticked row is painted first, and the totals follow.
+  const session = useDeferredValue(useSession());
   return (
     <ScreenBar
       title={title ?? formatSessionTitle(session)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +14,7 @@ export const EFFORT_LABELS: Record<Effort, string> = {
 
 type StepEffortProps = { effort: Effort; minutes: number };
 
-export function StepEffort({ effort, minutes }: StepEffortProps) {
+export const StepEffort = memo(function StepEffort({ effort, minutes }: StepEffortProps) {
   const colors = useColors();
   return (
     <View accessible style={styles.row}>
@@ -25,7 +26,7 @@ export function StepEffort({ effort, minutes }: StepEffortProps) {
       <AppText variant="caption">{minutes} min</AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,19 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OverflowIcon } from '@/components/icons';
 import { AppText } from '@/components/ui/AppText';
 import { FlatCard } from '@/components/ui/FlatCard';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { MIN_TARGET_SIZE } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSessionId, useSessionValue } from '@/context/SessionContext';
 import { useColors } from '@/context/ThemeContext';
-import type { AppNavigation } from '@/types/navigation';
 
 import { CHECK_SIZE, StepCheck } from './StepCheck';
 import { StepEffort } from './StepEffort';
+import { StepMenuButton } from './StepMenuButton';
 import { TooHardButton } from './TooHardButton';
 import { useToggleStep } from './useToggleStep';
 
@@ -24,12 +21,13 @@ type StepRowProps = { stepId: string };
 /** Keeps its size when ticked, so the rows below never move. */
 export const StepRow = memo(function StepRow({ stepId }: StepRowProps) {
   const colors = useColors();
-  const navigation = useNavigation<AppNavigation>();
   const sessionId = useSessionId();
   const step = useSessionValue((session) => session.steps.find(({ id }) => id === stepId));
+  // The check is painted first, and the buttons change in the next render.
+  const deferredStep = useDeferredValue(step);
   const toggleStep = useToggleStep();
   const checkRef = useRef<View>(null);
-  if (!step) return null;
+  if (!step || !deferredStep) return null;
 
   const doneStyle = { backgroundColor: colors.quickSurface, borderColor: colors.quickSurface };
   return (
@@ -46,20 +44,11 @@ export const StepRow = memo(function StepRow({ stepId }: StepRowProps) {
             {step.text}
           </AppText>
         </Touchable>
-        <View style={styles.menuSlot}>
-          {!step.done && (
-            <RoundButton
-              icon={OverflowIcon}
-              label={`Options for: ${step.text}`}
-              color="secondary"
-              onPress={() => navigation.navigate('StepMenu', { sessionId, stepId })}
-            />
-          )}
-        </View>
+        <StepMenuButton step={deferredStep} />
       </View>
       <View style={styles.bottomLine}>
         <StepEffort effort={step.effort} minutes={step.minutes} />
-        <TooHardButton step={step} />
+        <TooHardButton step={deferredStep} />
       </View>
     </FlatCard>
   );
@@ -76,7 +65,6 @@ const styles = StyleSheet.create({
     paddingLeft: GAP,
   },
   text: { flex: 1, marginTop: 4 },
-  menuSlot: { width: MIN_TARGET_SIZE },
   bottomLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,7 +13,7 @@ import { useSplitStep } from './useSplitStep';
 type TooHardButtonProps = { step: Step };
 
 /** While the step is done or being split, the hidden label still reserves the button's size. */
-export function TooHardButton({ step }: TooHardButtonProps) {
+export const TooHardButton = memo(function TooHardButton({ step }: TooHardButtonProps) {
   const colors = useColors();
   const [splitStep, isSplitting] = useSplitStep();
 
@@ -49,7 +50,7 @@ export function TooHardButton({ step }: TooHardButtonProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },

@@ -8,8 +8,11 @@ import { FUZZ_BY_EFFORT } from '@/rules/fuzz';
 
 import { useCelebrateCompletion } from './useCelebrateCompletion';
 
+/** The check's spring gets its first frames before the cheer's views are mounted. */
+const CHEER_DELAY_MS = 50;
+
 function runAfterPaint(callback: () => void) {
-  requestAnimationFrame(() => setTimeout(callback));
+  requestAnimationFrame(() => setTimeout(callback, CHEER_DELAY_MS));
 }
 
 export function useToggleStep() {

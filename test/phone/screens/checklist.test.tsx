@@ -40,14 +40,14 @@ test.each([
   expect(services.cheerFeedback[method]).not.toHaveBeenCalled();
 });
 
-test('a tick re-renders no other row, heading or button', async () => {
+test('a tick re-renders no other row, heading, button or screen', async () => {
   await renderChecklist();
   AppText.mockClear();
 
   await pressControl('checkbox', STEPS[0]);
 
   const renderedTexts = new Set(AppText.mock.calls.map(([props]) => props.children));
-  const listTexts = [...STEPS, 'Counter', 'Less', 'Add a step', 'End for now'];
+  const listTexts = [...STEPS, 'Counter', 'Less', 'Add a step', 'End for now', 'Recent'];
   expect(listTexts.filter((text) => renderedTexts.has(text))).toEqual([STEPS[0]]);
 });
 
