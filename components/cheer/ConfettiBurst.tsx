@@ -5,7 +5,7 @@ import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { CONFETTI_COLORS } from '@/components/ui/theme';
 import { BURST_DURATION_MS } from '@/store/cheerStore';
 
-const PIECE_COUNT = 18;
+const PIECE_COUNT = 24;
 /** The golden angle spreads any number of pieces evenly, with no visible pattern. */
 const ANGLE_STEP_DEGREES = 137.5;
 const TIMING = { animationDuration: BURST_DURATION_MS, animationFillMode: 'both' } as const;
@@ -19,12 +19,21 @@ const FLIGHT_ANIMATIONS = [48, 76, 104, 132].map((distance) => ({
   animationTimingFunction: cubicBezier(0.1, 0.8, 0.3, 1),
 }));
 
+// The drift keeps the pieces on screen, because checkboxes are at the left edge.
 const FALL_ANIMATION = {
   ...TIMING,
   animationName: css.keyframes({
-    from: { opacity: 1, transform: [{ translateY: 0 }], animationTimingFunction: 'ease-out' },
-    '35%': { opacity: 1, transform: [{ translateY: -22 }], animationTimingFunction: 'ease-in' },
-    to: { opacity: 0, transform: [{ translateY: 46 }] },
+    from: {
+      opacity: 1,
+      transform: [{ translateX: 0 }, { translateY: 0 }],
+      animationTimingFunction: 'ease-out',
+    },
+    '35%': {
+      opacity: 1,
+      transform: [{ translateX: 48 }, { translateY: -22 }],
+      animationTimingFunction: 'ease-in',
+    },
+    to: { opacity: 0, transform: [{ translateX: 64 }, { translateY: 46 }] },
   }),
 };
 
