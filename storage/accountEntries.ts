@@ -9,7 +9,8 @@ import type { KeyValueStorage } from './keyValueStorage';
 const EMPTY_SETTINGS: SettingsEntry = { records: [], dirtyNames: [] };
 const EMPTY_HOME: HomeEntry = {
   fuzz: 0,
-  recentSessions: [],
+  newestSessions: [],
+  resumedSession: null,
   recentTags: [],
   hasDirtySessions: false,
 };
@@ -29,6 +30,18 @@ function resetPlanningStatus(summary: SessionSummary): SessionSummary {
   return summary.status === 'planning' ? { ...summary, status: 'pending_plan' } : summary;
 }
 
+function resetPlanningStatuses(home: HomeEntry): HomeEntry {
+  const { newestSessions, resumedSession } = home;
+  return {
+    ...home,
+    newestSessions: newestSessions.map(resetPlanningStatus),
+    resumedSession: resumedSession && {
+      ...resumedSession,
+      summary: resetPlanningStatus(resumedSession.summary),
+    },
+  };
+}
+
 export function readAccount(storage: KeyValueStorage, userId: string): Promise<Account | null> {
   return readEntry<Account>(storage, getAccountKey(userId));
 }
@@ -44,9 +57,7 @@ export async function readAccountEntries(storage: KeyValueStorage, account: Acco
   const entries: AccountEntries = {
     account,
     settings: settings ?? EMPTY_SETTINGS,
-    home: home
-      ? { ...home, recentSessions: home.recentSessions.map(resetPlanningStatus) }
-      : EMPTY_HOME,
+    home: home ? resetPlanningStatuses(home) : EMPTY_HOME,
     draft: draft ?? { photoDraft: null },
     sync: sync ? { ...sync, isResyncRequired: sync.isResyncRequired || !settings } : INITIAL_SYNC,
   };

@@ -2,7 +2,7 @@
 import type { Account, SettingRecord } from '@/types/account';
 import type { OverwhelmLevel } from '@/types/plan';
 import type { SessionRecords } from '@/types/records';
-import type { PhotoDraft, PlanState, SessionSummary } from '@/types/session';
+import type { EditedSession, PhotoDraft, PlanState, SessionSummary } from '@/types/session';
 
 export const FORMAT_VERSION = 1;
 
@@ -33,7 +33,9 @@ export type SyncEntry = {
 /** A cache of what Home shows, so that launch does not wait for the index. */
 export type HomeEntry = {
   fuzz: number;
-  recentSessions: SessionSummary[];
+  newestSessions: SessionSummary[];
+  /** The session edited last, if it is in progress and not in `newestSessions`. */
+  resumedSession: EditedSession | null;
   recentTags: string[];
   hasDirtySessions: boolean;
 };
@@ -75,6 +77,7 @@ export type IndexRow = {
   /** Null for a deleted session. */
   summary: SessionSummary | null;
   fuzz: number;
+  checklistEditedAt: number;
   tagsUpdatedAt: number;
   isDirty: boolean;
   /** The photos whose files the server lacks. */

@@ -1,4 +1,5 @@
 import { getPendingPlanRequest } from '@/rules/edits/planEdits';
+import { getChecklistEditTime } from '@/rules/recentSessions';
 import { findRecord, listPhotoIds } from '@/rules/records';
 import { getSessionFuzz } from '@/rules/rewards';
 import { buildSession } from '@/rules/sessionView';
@@ -41,6 +42,7 @@ export function buildIndexRow(session: LocalSession): IndexRow {
     id,
     summary: view && buildSummary(view),
     fuzz: getSessionFuzz(records),
+    checklistEditedAt: getChecklistEditTime(records),
     tagsUpdatedAt: findRecord(records, 'tags')?.stamp.time ?? 0,
     isDirty: dirtyKeys.length > 0,
     pendingPhotoIds: listPhotoIds(records).filter((photoId) => !uploadedPhotoIds.includes(photoId)),

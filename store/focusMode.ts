@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isSessionInProgress } from '@/rules/recentSessions';
 import type { Services } from '@/services/interfaces/services';
 
 import type { StoreState } from './state';
@@ -10,9 +11,9 @@ const FOCUS_DURATION_MS = FOCUS_DURATION_MINUTES * 60_000;
 export type FocusModeController = ReturnType<typeof createFocusModeController>;
 
 function canFocusOn(sessionId: string, { authStatus, settings, loadedSessions }: StoreState) {
-  const status = loadedSessions[sessionId]?.status;
-  const isInProgress = status !== undefined && status !== 'completed' && status !== 'paused';
-  return authStatus === 'signed_in' && settings.focusModeEnabled && isInProgress;
+  const session = loadedSessions[sessionId];
+  if (!session) return false;
+  return authStatus === 'signed_in' && settings.focusModeEnabled && isSessionInProgress(session);
 }
 
 export function createFocusModeController(

@@ -11,7 +11,7 @@ export type StoreState = {
   settings: Settings;
   /** The total of the local FuzzEvents, including unsynced ones. */
   fuzz: number;
-  /** The three newest sessions that are not paused. Available as soon as the store is. */
+  /** The sessions on Home, from `listRecentSessions`. Available as soon as the store is. */
   recentSessions: SessionSummary[];
   /** Every session, newest first. Null until the index has been read, after the first paint. */
   allSessions: SessionSummary[] | null;

@@ -44,6 +44,9 @@ export type SessionSummary = {
   fuzz: number;
 };
 
+/** `editedAt` is the server-corrected time of the last change to the checklist. */
+export type EditedSession = { summary: SessionSummary; editedAt: number };
+
 export type Session = SessionSummary & {
   overwhelmLevel: OverwhelmLevel;
   completedAt: number | null;

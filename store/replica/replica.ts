@@ -45,9 +45,16 @@ export async function openReplica(context: StoreContext, options: ReplicaOptions
   const loadedIds = new Set<string>();
   let isIndexLoaded = false;
 
+  function getServerTime(): number {
+    return Math.max(getTime() + entries.sync.clockOffsetMs, 0);
+  }
+
   function publishState(changes: Partial<StoreState> = {}): void {
     if (signal.aborted) return;
-    state.setState((previous) => ({ ...changes, ...projectAccountEntries(previous, entries) }));
+    state.setState((previous) => ({
+      ...changes,
+      ...projectAccountEntries(previous, entries, getServerTime()),
+    }));
   }
 
   async function writeChanges(): Promise<void> {
@@ -144,10 +151,7 @@ export async function openReplica(context: StoreContext, options: ReplicaOptions
 
     loadIndex: () => runExclusive(() => undefined),
 
-    getWriteContext: (): WriteContext => ({
-      now: Math.max(getTime() + entries.sync.clockOffsetMs, 0),
-      deviceId,
-    }),
+    getWriteContext: (): WriteContext => ({ now: getServerTime(), deviceId }),
 
     readSession: (sessionId: string) => runExclusive(() => readLatestSession(sessionId)),
 

@@ -1,16 +1,18 @@
+import { isSessionInProgress, listNewestSessions } from '@/rules/recentSessions';
 import { deduplicateTags } from '@/rules/tags';
 import type { HomeEntry, IndexRow } from '@/storage/formats';
-import type { SessionSummary } from '@/types/session';
+import type { EditedSession, SessionSummary } from '@/types/session';
 
 import { reuseFields } from './structuralSharing';
 
-const RECENT_SESSION_COUNT = 3;
 const RECENT_TAG_COUNT = 12;
-
-export type SessionCatalog = ReturnType<typeof createSessionCatalog>;
 
 export function compareNewestFirst(left: SessionSummary, right: SessionSummary): number {
   return right.createdAt - left.createdAt || (left.id < right.id ? -1 : 1);
+}
+
+function compareLastEditedFirst(left: EditedSession, right: EditedSession): number {
+  return right.editedAt - left.editedAt || compareNewestFirst(left.summary, right.summary);
 }
 
 export function listSummaryPhotoIds(summary: SessionSummary | null | undefined): string[] {
@@ -21,13 +23,15 @@ function hasPendingWork(row: IndexRow): boolean {
   return row.isDirty || row.pendingPhotoIds.length > 0 || row.pendingPlanState !== null;
 }
 
-function listRecentSessions(summaries: SessionSummary[]): SessionSummary[] {
-  const recentSessions: SessionSummary[] = [];
-  for (const summary of summaries) {
-    if (recentSessions.length === RECENT_SESSION_COUNT) break;
-    if (summary.status !== 'paused') recentSessions.push(summary);
+/** Of sessions edited at the same time, every device selects the newest. */
+function findLastEditedSession(rows: Iterable<IndexRow>): EditedSession | null {
+  let lastEdited: EditedSession | null = null;
+  for (const { summary, checklistEditedAt: editedAt } of rows) {
+    if (!summary) continue;
+    const session = { summary, editedAt };
+    if (!lastEdited || compareLastEditedFirst(session, lastEdited) < 0) lastEdited = session;
   }
-  return recentSessions;
+  return lastEdited;
 }
 
 function listRecentTags(rows: IndexRow[]): string[] {
@@ -76,19 +80,30 @@ export function createSessionCatalog() {
   /** The rows with dirty records, photos that the server lacks, or a pending plan. */
   const listPendingRows = () => [...pendingRowsById.values()];
 
+  function buildHomeEntry(): HomeEntry {
+    const newestSessions = listNewestSessions(summaries);
+    const lastEdited = findLastEditedSession(rowsById.values());
+    const isResumed =
+      lastEdited &&
+      isSessionInProgress(lastEdited.summary) &&
+      !newestSessions.includes(lastEdited.summary);
+    return {
+      fuzz,
+      newestSessions,
+      resumedSession: isResumed ? lastEdited : null,
+      recentTags,
+      hasDirtySessions: listPendingRows().some((row) => row.isDirty),
+    };
+  }
+
   return {
     updateRows,
+    buildHomeEntry,
     listPendingRows,
     getRow: (sessionId: string) => rowsById.get(sessionId),
     listSessionIds: () => [...rowsById.keys()],
     listSummaries: () => summaries,
     hasPhoto: (sessionId: string, photoId: string) =>
       listSummaryPhotoIds(rowsById.get(sessionId)?.summary).includes(photoId),
-    buildHomeEntry: (): HomeEntry => ({
-      fuzz,
-      recentSessions: listRecentSessions(summaries),
-      recentTags,
-      hasDirtySessions: listPendingRows().some((row) => row.isDirty),
-    }),
   };
 }

@@ -1,3 +1,4 @@
+import { listRecentSessions } from '@/rules/recentSessions';
 import { buildSettings } from '@/rules/settings';
 import type { AccountEntries, LocalSession } from '@/storage/formats';
 import { buildSessionView } from '@/storage/localSession';
@@ -8,13 +9,15 @@ import { reuseFields, reuseItems, reuseValue } from './structuralSharing';
 export function projectAccountEntries(
   previous: StoreState,
   { account, settings, home, draft, sync }: AccountEntries,
+  now: number,
 ): Partial<StoreState> {
+  const recentSessions = listRecentSessions(home.newestSessions, home.resumedSession, now);
   return {
     account,
     settings: reuseValue(previous.settings, buildSettings(settings.records)),
     // The server's total stands in until every FuzzEvent has arrived.
     fuzz: sync.isInitialSyncPending ? Math.max(home.fuzz, account.fuzz) : home.fuzz,
-    recentSessions: reuseItems(previous.recentSessions, home.recentSessions),
+    recentSessions: reuseItems(previous.recentSessions, recentSessions),
     recentTags: reuseValue(previous.recentTags, home.recentTags),
     photoDraft: draft.photoDraft,
     isInitialSyncPending: sync.isInitialSyncPending,

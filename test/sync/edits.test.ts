@@ -42,25 +42,6 @@ test('a sync that changes nothing keeps the identity of every state field', asyn
   for (const [name, value] of Object.entries(before)) expect(device.state[name]).toBe(value);
 });
 
-test('a paused session is in the gallery but not on Home', async () => {
-  const device = await startDevice();
-  const { id } = await device.createPlannedSession();
-
-  device.actions.setPaused(id, true);
-
-  expect(device.state).toMatchObject({ recentSessions: [], allSessions: [{ id }] });
-});
-
-test('Home lists the three newest sessions', async () => {
-  const device = await startDevice();
-  const sessionIds = [];
-  for (let index = 0; index < 4; index += 1) {
-    sessionIds.unshift((await device.createPlannedSession()).id);
-  }
-
-  expect(device.state.recentSessions.map(({ id }) => id)).toEqual(sessionIds.slice(0, 3));
-});
-
 test('recent tags list the last used first, once each', async () => {
   const device = await startDevice();
   await device.createPlannedSession(1, ['Desk', 'kitchen']);
