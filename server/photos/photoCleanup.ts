@@ -36,17 +36,27 @@ async function listDuePrefixes(executor: QueryExecutor, userId?: string): Promis
   return rows.map((row) => row.keyPrefix);
 }
 
+/** Returns the prefixes that were deleted. One that fails blocks no other. */
+async function deletePrefixes(
+  { photoStorage, log }: ServerContext,
+  keyPrefixes: string[],
+): Promise<string[]> {
+  const results = await Promise.allSettled(
+    keyPrefixes.map((keyPrefix) => photoStorage.deleteObjects(keyPrefix)),
+  );
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) log.error({ err: failure.reason }, 'Photo cleanup failed');
+  return keyPrefixes.filter((_, index) => results[index]?.status === 'fulfilled');
+}
+
 /** Covers all users if `userId` is omitted. Never rejects: maintenance retries what fails. */
-export async function runDueCleanups(
-  { db, photoStorage, log }: ServerContext,
-  userId?: string,
-): Promise<void> {
+export async function runDueCleanups(context: ServerContext, userId?: string): Promise<void> {
+  const { db, log } = context;
   try {
-    let keyPrefixes = await listDuePrefixes(db, userId);
-    while (keyPrefixes.length > 0) {
-      await Promise.all(keyPrefixes.map((keyPrefix) => photoStorage.deleteObjects(keyPrefix)));
-      await dequeueCleanups(db, keyPrefixes);
-      keyPrefixes = await listDuePrefixes(db, userId);
+    while (true) {
+      const deletedPrefixes = await deletePrefixes(context, await listDuePrefixes(db, userId));
+      if (deletedPrefixes.length === 0) return;
+      await dequeueCleanups(db, deletedPrefixes);
     }
   } catch (error) {
     log.error({ err: error }, 'Photo cleanup failed');

@@ -4,6 +4,7 @@ import { expect } from 'expect';
 
 import { deleteSession, setPhoto } from '@/rules/edits/sessionEdits';
 import { runMaintenance } from '@/server/maintenance';
+import { queueCleanups } from '@/server/photos/photoCleanup';
 
 import { createLatch } from './support/concurrency';
 import { expectApiError } from './support/httpClient';
@@ -106,4 +107,19 @@ test('maintenance retries a deletion that photo storage failed', async (testCont
 
   await runMaintenance(server.context);
   expect(await listObjectKeys()).toEqual([]);
+});
+
+test('an object that cannot be deleted blocks no other cleanup', async (testContext) => {
+  const { db, photoStorage } = server.context;
+  const userId = device.account.id;
+  const keyPrefixes = Array.from({ length: 60 }, (_, index) => `${userId}/${index}`);
+  await queueCleanups(db, userId, keyPrefixes);
+  testContext.mock.method(photoStorage, 'deleteObjects', async (keyPrefix) => {
+    if (keyPrefix === keyPrefixes[0]) throw new Error('Permission denied.');
+  });
+
+  await runMaintenance(server.context);
+
+  const queuedRows = await server.queryRows('SELECT key_prefix FROM photo_cleanups');
+  expect(queuedRows).toEqual([{ key_prefix: keyPrefixes[0] }]);
 });
