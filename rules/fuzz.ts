@@ -8,7 +8,7 @@ export function getLevel(fuzz: number): number {
   return Math.floor(Math.sqrt(fuzz / LEVEL_SCALE)) + 1;
 }
 
-export function getLevelThreshold(level: number): number {
+function getLevelThreshold(level: number): number {
   return (level - 1) ** 2 * LEVEL_SCALE;
 }
 

@@ -16,7 +16,7 @@ export function getSessionFuzz(records: SessionRecords): number {
   return stepFuzz + (hasBonus(records) ? COMPLETION_BONUS : 0);
 }
 
-export function isSessionComplete(records: SessionRecords): boolean {
+function isSessionComplete(records: SessionRecords): boolean {
   if (!findCurrentPlan(records)) return false;
   const steps = listVisibleSteps(records);
   return steps.length > 0 && steps.every((step) => step.done);

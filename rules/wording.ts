@@ -1,3 +1,6 @@
+/** Replaces a zone name that is missing or blocked. */
+export const DEFAULT_ZONE = 'Around the room';
+
 /** Regular expression sources. Each must match whole words. */
 const BLOCKED_TERMS = [
   // Judgements of the space.

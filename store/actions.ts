@@ -4,7 +4,7 @@ import type { OverwhelmLevel, PlannedStep } from '@/types/plan';
 import type { PhotoKind } from '@/types/records';
 import type { PhotoSize, PreparedPhoto, Session } from '@/types/session';
 
-export type NewSessionInput = {
+type NewSessionInput = {
   photo: PreparedPhoto;
   tags: string[];
   overwhelmLevel: OverwhelmLevel;
@@ -64,7 +64,7 @@ export type DraftActions = {
   discardPhotoDraft(): Promise<void>;
 };
 
-export type SyncActions = {
+type SyncActions = {
   /** Pushes, pulls, uploads and plans now. Resolves when the attempt ends, and never rejects. */
   syncNow(): Promise<void>;
 };

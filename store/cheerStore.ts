@@ -7,14 +7,14 @@ import type { Session, Step } from '@/types/session';
 export const BURST_DURATION_MS = 950;
 const MAX_BURST_COUNT = 3;
 
-export type Cheer = Pick<Session, 'doneCount' | 'stepCount'> & {
+type Cheer = Pick<Session, 'doneCount' | 'stepCount'> & {
   sessionId: string;
   index: number;
   line: string;
 };
 
 /** `origin` is in window coordinates. */
-export type Burst = { id: number; origin: Point; fuzz: number };
+type Burst = { id: number; origin: Point; fuzz: number };
 
 export type CheerState = { cheer: Cheer | null; bursts: Burst[] };
 export type CheerStore = ReturnType<typeof createCheerStore>;

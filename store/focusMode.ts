@@ -5,7 +5,7 @@ import type { Services } from '@/services/interfaces/services';
 
 import type { StoreState } from './state';
 
-export const FOCUS_DURATION_MINUTES = 60;
+const FOCUS_DURATION_MINUTES = 60;
 const FOCUS_DURATION_MS = FOCUS_DURATION_MINUTES * 60_000;
 
 export type FocusModeController = ReturnType<typeof createFocusModeController>;

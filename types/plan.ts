@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_STEP_MINUTES, MAX_STEP_TEXT_LENGTH, MAX_ZONE_LENGTH } from './limits';
 
-export const effortSchema = z.enum(['quick', 'medium', 'deep']);
+const effortSchema = z.enum(['quick', 'medium', 'deep']);
 export type Effort = z.infer<typeof effortSchema>;
 
 export const overwhelmLevelSchema = z.literal([1, 2, 3, 4, 5]);

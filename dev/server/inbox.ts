@@ -9,7 +9,7 @@ import { SIGN_IN_CODE_LENGTH } from '@/types/limits';
 const MAX_MESSAGE_COUNT = 500;
 const CODE_PATTERN = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
-export type InboxMessage = { to: string; code: string; receivedAt: number };
+type InboxMessage = { to: string; code: string; receivedAt: number };
 
 export type Inbox = {
   smtpUrl: string;

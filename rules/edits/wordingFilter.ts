@@ -1,16 +1,14 @@
 // The phone's own check of generated text, which holds whichever planner the server uses.
 import { STARTER_STEPS } from '@/rules/starterSteps';
-import { containsBlockedWord } from '@/rules/wording';
+import { containsBlockedWord, DEFAULT_ZONE } from '@/rules/wording';
+import { MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
 import type { Plan, PlannedStep } from '@/types/plan';
-
-const NEUTRAL_ZONE = 'Around the room';
-const MIN_CHILD_COUNT = 2;
 
 /** Starter steps replace the blocked steps, so the count holds. Null if there are too few. */
 export function filterPlanWording(plan: Plan): Plan | null {
   const allowedSteps = plan.steps
     .filter((step) => !containsBlockedWord(step.text))
-    .map((step) => (containsBlockedWord(step.zone) ? { ...step, zone: NEUTRAL_ZONE } : step));
+    .map((step) => (containsBlockedWord(step.zone) ? { ...step, zone: DEFAULT_ZONE } : step));
   const steps = [...allowedSteps, ...STARTER_STEPS].slice(0, plan.steps.length);
   if (steps.length < plan.steps.length) return null;
   return { ...plan, steps, notice: containsBlockedWord(plan.notice ?? '') ? null : plan.notice };
@@ -19,5 +17,5 @@ export function filterPlanWording(plan: Plan): Plan | null {
 /** Null if too few children remain for a split. */
 export function filterSplitWording(children: PlannedStep[]): PlannedStep[] | null {
   const allowedChildren = children.filter((child) => !containsBlockedWord(child.text));
-  return allowedChildren.length >= MIN_CHILD_COUNT ? allowedChildren : null;
+  return allowedChildren.length >= MIN_SPLIT_CHILD_COUNT ? allowedChildren : null;
 }

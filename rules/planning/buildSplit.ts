@@ -1,4 +1,5 @@
 import type { SplitRequest } from '@/types/api/planner';
+import { MAX_SPLIT_CHILD_COUNT, MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
 import type { PlannedStep } from '@/types/plan';
 
 import { splitText } from './splitText';
@@ -6,9 +7,6 @@ import { filterSteps } from './stepFilter';
 import { getStepKey, listWords, parseCount, sharesContentWord } from './words';
 
 type SplitOptions = Pick<SplitRequest, 'step' | 'ancestorSteps'>;
-
-export const MIN_CHILD_COUNT = 2;
-export const MAX_CHILD_COUNT = 3;
 
 function findCount(text: string): number | undefined {
   return listWords(text)
@@ -28,9 +26,11 @@ function selectChildTexts(proposedTexts: string[], { step, ancestorSteps }: Spli
   const texts = filterSteps(proposedSteps, lineage)
     .map(({ text }) => text)
     .filter((text) => isSmallerText(text, step.text))
-    .slice(0, MAX_CHILD_COUNT);
+    .slice(0, MAX_SPLIT_CHILD_COUNT);
   const isOnTopic = sharesContentWord(texts.join(' '), lineage.join(' '));
-  return texts.length >= MIN_CHILD_COUNT && isOnTopic ? texts : splitText(step.text, ancestorSteps);
+  return texts.length >= MIN_SPLIT_CHILD_COUNT && isOnTopic
+    ? texts
+    : splitText(step.text, ancestorSteps);
 }
 
 /** Uses `proposedTexts` if they make a valid split, and the rule-based splitter otherwise. */

@@ -1,6 +1,6 @@
 import { MAX_TINY_STEP_MINUTES } from '@/rules/overwhelmLevels';
 import { normalizeText } from '@/rules/text';
-import { containsBlockedWord } from '@/rules/wording';
+import { containsBlockedWord, DEFAULT_ZONE } from '@/rules/wording';
 import { MAX_STEP_MINUTES, MAX_ZONE_LENGTH } from '@/types/limits';
 import type { Effort, PlannedStep } from '@/types/plan';
 
@@ -11,7 +11,6 @@ import { ACTION_VERB, capitalizeText, mentionsObject } from './words';
 export type CandidateStep = { text: string; zone: string; minutes: number; objectName: string };
 export type ValidatedStep = PlannedStep & Pick<CandidateStep, 'objectName'>;
 
-export const DEFAULT_ZONE = 'Around the room';
 const MAX_MEDIUM_STEP_MINUTES = 15;
 const ZONE_PATTERN = /^\p{L}[\p{L} '’-]*$/u;
 const ACTION_PATTERN = new RegExp(`^(?:\\w+ly )?${ACTION_VERB} `, 'i');

@@ -1,6 +1,5 @@
+import { DEFAULT_ZONE } from '@/rules/wording';
 import type { PlannedStep } from '@/types/plan';
-
-import { DEFAULT_ZONE } from './candidateSteps';
 
 const GENERIC_DEFAULTS = { zone: DEFAULT_ZONE, effort: 'quick' } as const;
 

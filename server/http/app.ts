@@ -10,7 +10,7 @@ import { serializeError, serializeRequest } from './logSerializers';
 // The time allowed for receiving a request, sized for a photo on a weak connection.
 const REQUEST_TIMEOUT_MS = 120_000;
 
-export type AppOptions = {
+type AppOptions = {
   logLevel: string;
   /** Defaults to standard output. */
   logStream?: { write(line: string): void };

@@ -20,7 +20,7 @@ export const DEFAULT_RATE_LIMITS = {
   splitsPerUser: 300,
 };
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
-export type RateLimitName = keyof RateLimits;
+type RateLimitName = keyof RateLimits;
 
 /** Counts in PostgreSQL, so instances share limits. A subject is an email, an IP or a user id. */
 export function createRateLimiter(db: Database, secret: string, limits: RateLimits) {

@@ -1,4 +1,4 @@
-export type CodeMessage = { email: string; code: string; lifetimeMinutes: number };
+type CodeMessage = { email: string; code: string; lifetimeMinutes: number };
 
 export interface CodeSender {
   /** Resolves once the message has been accepted for delivery. */

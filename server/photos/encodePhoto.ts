@@ -4,7 +4,7 @@ import { ApiError } from '@/server/http/apiError';
 import { MAX_PHOTO_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS } from '@/types/limits';
 import type { PhotoSize } from '@/types/session';
 
-export const MAX_UPLOAD_PIXELS = 50_000_000;
+const MAX_UPLOAD_PIXELS = 50_000_000;
 const JPEG_QUALITY = 82;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 

@@ -17,7 +17,6 @@ const LAUNCH_DELAY_MS = 100;
 /** Batches fast ticks, and keeps the request out of a tick's first frames. */
 const PUSH_DELAY_MS = 500;
 
-export type SyncEngine = ReturnType<typeof startSyncEngine>;
 export type SyncListeners = Pick<RecordSyncListeners, 'onEpochChanged'> & { onSynced(): void };
 
 /**

@@ -3,8 +3,8 @@ import { afterEach, beforeEach, test } from 'node:test';
 import { expect } from 'expect';
 
 import { dropDatabase } from '@/dev/server/database';
+import { waitUntil } from '@/test/support/waitUntil';
 
-import { waitUntil } from './support/concurrency';
 import { startDatabaseProxy } from './support/databaseProxy';
 import { expectApiError } from './support/httpClient';
 import { createTestDatabase } from './support/testDatabase';

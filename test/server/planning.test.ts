@@ -7,10 +7,11 @@ import { expect } from 'expect';
 import { samplePlanner } from '@/dev/server/samplePlanner';
 import { deleteSession, setPhoto } from '@/rules/edits/sessionEdits';
 import { PlannerError } from '@/server/planner/planner';
+import { waitUntil } from '@/test/support/waitUntil';
 import { splitResponseSchema } from '@/types/api/planner';
 import { planSchema } from '@/types/plan';
 
-import { createLatch, runInParallel, waitUntil } from './support/concurrency';
+import { createLatch, runInParallel } from './support/concurrency';
 import { expectApiError } from './support/httpClient';
 import { createPhoto, createTestDevice, signInDevice, SPLIT_REQUEST } from './support/testDevice';
 import { generateEmail, startTestServer } from './support/testServer';

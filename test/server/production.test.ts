@@ -4,7 +4,8 @@ import { after, before, describe, test } from 'node:test';
 
 import { expect } from 'expect';
 
-import { waitUntil } from './support/concurrency';
+import { waitUntil } from '@/test/support/waitUntil';
+
 import { createHttpClient } from './support/httpClient';
 import { createImage, createJpeg } from './support/images';
 import {

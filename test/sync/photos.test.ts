@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import { SAMPLE_PHOTO } from '@/test/support/memoryPhotoFiles';
+import { waitUntil } from '@/test/support/waitUntil';
 
 import { syncDevices } from './support/testDevice';
 import { setUpTestEnvironment } from './support/testEnvironment';
 import { respondWithError } from './support/testNetwork';
-import { waitUntil } from './support/waitUntil';
 
 const { getServer, startDevice, startDevicePair, startSignedOutDevice } = setUpTestEnvironment();
 

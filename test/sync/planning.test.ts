@@ -5,10 +5,10 @@ import { expect } from 'expect';
 import { samplePlanner } from '@/dev/server/samplePlanner';
 import { SAMPLE_PHOTO } from '@/test/support/memoryPhotoFiles';
 import { createPlannedStep, createPlannedSteps } from '@/test/support/sessionRecords';
+import { waitUntil } from '@/test/support/waitUntil';
 
 import { setUpTestEnvironment } from './support/testEnvironment';
 import { dropRequest, dropResponse, respondWithError } from './support/testNetwork';
-import { waitUntil } from './support/waitUntil';
 
 const { getServer, planner, startDevice, startDevicePair } = setUpTestEnvironment();
 

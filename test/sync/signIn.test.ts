@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import { createApiClient } from '@/services/api/apiClient';
+import { waitUntil } from '@/test/support/waitUntil';
 
 import { DAY_MS, type TestDevice } from './support/testDevice';
 import { setUpTestEnvironment } from './support/testEnvironment';
 import { dropRequest, dropResponse, respondWithError } from './support/testNetwork';
-import { waitUntil } from './support/waitUntil';
 
 const { getServer, startDevice, startDevicePair, startSignedOutDevice } = setUpTestEnvironment();
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_SPLIT_CHILD_COUNT, MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
 import { overwhelmLevelSchema, plannedStepSchema } from '@/types/plan';
 import { stepIdSchema } from '@/types/records';
 
@@ -22,4 +23,6 @@ export const splitRequestSchema = z.object({
 });
 export type SplitRequest = z.infer<typeof splitRequestSchema>;
 
-export const splitResponseSchema = z.object({ steps: z.array(plannedStepSchema).min(2).max(3) });
+export const splitResponseSchema = z.object({
+  steps: z.array(plannedStepSchema).min(MIN_SPLIT_CHILD_COUNT).max(MAX_SPLIT_CHILD_COUNT),
+});

@@ -6,7 +6,7 @@ import { runInThisContext } from 'node:vm';
 import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 
 /** Maps a square RGB image to the values of each output tensor. */
-export type RunModel = (pixels: Uint8Array, size: number) => number[][];
+type RunModel = (pixels: Uint8Array, size: number) => number[][];
 
 /**
  * LiteRT.js loads its WebAssembly through Web Worker globals, and the loaded script then reads

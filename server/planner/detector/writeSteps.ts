@@ -1,8 +1,9 @@
 import pluralize from 'pluralize';
 
-import { DEFAULT_ZONE, type CandidateStep } from '@/rules/planning/candidateSteps';
+import type { CandidateStep } from '@/rules/planning/candidateSteps';
 import { listClearingSteps } from '@/rules/planning/fillerSteps';
 import { capitalizeText, formatCount } from '@/rules/planning/words';
+import { DEFAULT_ZONE } from '@/rules/wording';
 
 import { getCenter } from './boxes';
 import { FIXTURE_STEPS, type FixtureName } from './catalog';

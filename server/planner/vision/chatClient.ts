@@ -10,7 +10,7 @@ import { classifyErrorResponse } from './chatErrors';
 
 export type ChatSettings = { url: string; model: string; key?: string };
 
-export type ContentPart =
+type ContentPart =
   { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
 
 export type ChatRequest = {

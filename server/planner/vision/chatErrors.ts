@@ -1,6 +1,6 @@
 // Response bodies can quote the request, so they are classified here and never logged.
 
-export type ChatFailure = { cause: string; isTransient: boolean };
+type ChatFailure = { cause: string; isTransient: boolean };
 
 const CAUSES_BY_BODY: [RegExp, string][] = [
   [

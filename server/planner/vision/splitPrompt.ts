@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_CHILD_COUNT, MIN_CHILD_COUNT } from '@/rules/planning/buildSplit';
 import type { SplitInput } from '@/server/planner/planner';
+import { MAX_SPLIT_CHILD_COUNT, MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
 
 import type { ChatRequest } from './chatClient';
 
@@ -20,7 +20,9 @@ Never mix cleaning products, and never throw away medicine, post or papers.`;
 export const splitReplySchema = z.object({ steps: z.array(z.string()) });
 
 const REPLY_JSON_SCHEMA = z.toJSONSchema(
-  z.object({ steps: splitReplySchema.shape.steps.min(MIN_CHILD_COUNT).max(MAX_CHILD_COUNT) }),
+  z.object({
+    steps: splitReplySchema.shape.steps.min(MIN_SPLIT_CHILD_COUNT).max(MAX_SPLIT_CHILD_COUNT),
+  }),
 );
 
 export function createSplitChatRequest({ step, ancestorSteps }: SplitInput): ChatRequest {

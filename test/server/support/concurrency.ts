@@ -1,12 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
-
-export async function waitUntil(isConditionMet: () => unknown, timeoutMs = 30_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!(await isConditionMet())) {
-    if (Date.now() > deadline) throw new Error(`Not true after ${timeoutMs} ms: ${isConditionMet}`);
-    await setTimeout(10);
-  }
-}
+import { waitUntil } from '@/test/support/waitUntil';
 
 export function runInParallel(count: number, runTask) {
   return Promise.all(Array.from({ length: count }, (_, index) => runTask(index)));

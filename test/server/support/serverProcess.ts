@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import { waitUntil } from './concurrency';
+import { waitUntil } from '@/test/support/waitUntil';
 
 export async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');

@@ -1,8 +1,8 @@
 import { expect } from 'expect';
 
 import type { TestServer } from '@/test/server/support/testServer';
+import { waitUntil } from '@/test/support/waitUntil';
 import type { TestDevice } from '@/test/sync/support/testDevice';
-import { waitUntil } from '@/test/sync/support/waitUntil';
 import type { SessionRecords } from '@/types/records';
 import type { Session } from '@/types/session';
 

@@ -8,7 +8,7 @@ type Request = { route: string; url: string; body: Buffer };
 type Response = { status: number; contentType?: string; body: string | Buffer };
 
 /** `forward` sends the request to the API. Returning null drops the connection. */
-export type Interceptor = (
+type Interceptor = (
   request: Request,
   forward: () => Promise<Response>,
 ) => Promise<Response | null> | Response | null;
