@@ -56,9 +56,13 @@ const BLOCKED_TERMS = [
   'you (?:really )?(?:should|ought)',
 ];
 
-const BLOCKED_PATTERN = new RegExp(`\\b(?:${BLOCKED_TERMS.join('|')})\\b`, 'i');
+const BLOCKED_PATTERN = new RegExp(`\\b(?:${BLOCKED_TERMS.join('|')})\\b`, 'g');
+
+export function listBlockedWords(text: string): string[] {
+  return text.toLowerCase().replace(/\s+/g, ' ').match(BLOCKED_PATTERN) ?? [];
+}
 
 /** Applies to generated text and the app's own wording, never to text that the user typed. */
 export function containsBlockedWord(text: string): boolean {
-  return BLOCKED_PATTERN.test(text.replace(/\s+/g, ' '));
+  return listBlockedWords(text).length > 0;
 }

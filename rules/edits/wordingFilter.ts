@@ -1,6 +1,6 @@
 // The phone's own check of generated text, which holds whichever planner the server uses.
 import { STARTER_STEPS } from '@/rules/starterSteps';
-import { containsBlockedWord, DEFAULT_ZONE } from '@/rules/wording';
+import { containsBlockedWord, DEFAULT_ZONE, listBlockedWords } from '@/rules/wording';
 import { MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
 import type { Plan, PlannedStep } from '@/types/plan';
 
@@ -14,8 +14,14 @@ export function filterPlanWording(plan: Plan): Plan | null {
   return { ...plan, steps, notice: containsBlockedWord(plan.notice ?? '') ? null : plan.notice };
 }
 
-/** Null if too few children remain for a split. */
-export function filterSplitWording(children: PlannedStep[]): PlannedStep[] | null {
-  const allowedChildren = children.filter((child) => !containsBlockedWord(child.text));
+/** Null if too few children remain. A blocked word in `parentText` is the user's, so it may recur. */
+export function filterSplitWording(
+  children: PlannedStep[],
+  parentText: string,
+): PlannedStep[] | null {
+  const userWords = listBlockedWords(parentText);
+  const allowedChildren = children.filter((child) =>
+    listBlockedWords(child.text).every((word) => userWords.includes(word)),
+  );
   return allowedChildren.length >= MIN_SPLIT_CHILD_COUNT ? allowedChildren : null;
 }

@@ -32,7 +32,8 @@ export function createStepSplitter(
     const request = getSplitRequest(records, stepId);
     if (!request) return findRecord(records, 'step', stepId) ? 'too_deep' : 'failed';
 
-    const children = await fetchChildren(sessionId, request).then(filterSplitWording, () => null);
+    const proposedChildren = await fetchChildren(sessionId, request).catch(() => null);
+    const children = proposedChildren && filterSplitWording(proposedChildren, request.step.text);
     if (!children || signal.aborted) return state.getState().isOffline ? 'offline' : 'failed';
 
     let result: SplitResult = 'failed';

@@ -37,7 +37,21 @@ test('a blocked notice is dropped', () => {
 });
 
 test('a split keeps its allowed children', () => {
-  expect(filterSplitWording([blockedStep, ...allowedSteps])).toEqual(allowedSteps);
+  expect(filterSplitWording([blockedStep, ...allowedSteps], 'Wipe the counter')).toEqual(
+    allowedSteps,
+  );
+});
+
+test("a child may repeat a blocked word of the user's step", () => {
+  const children = [blockedStep, ...allowedSteps];
+
+  expect(filterSplitWording(children, 'Clean my FILTHY kitchen')).toEqual(children);
+});
+
+test("a blocked word in the user's step allows no other blocked word", () => {
+  const children = [blockedStep, ...allowedSteps];
+
+  expect(filterSplitWording(children, 'Clean my smelly kitchen')).toEqual(allowedSteps);
 });
 
 test('text that the user types is never filtered', () => {

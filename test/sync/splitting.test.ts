@@ -64,3 +64,11 @@ test('a split pushes a session that the server does not know yet', async () => {
 
   expect(await device.actions.splitStep(id, steps[0].id)).toBe('split');
 });
+
+test('a step in which the user typed a blocked word can be split', async () => {
+  const device = await startDevice();
+  const { id, steps } = await device.createPlannedSession();
+  device.actions.setStepText(id, steps[0].id, 'Wash four smelly socks');
+
+  expect(await device.actions.splitStep(id, steps[0].id)).toBe('split');
+});
