@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 /** Resolves null if the entry is missing, cannot be read, or is not in this format version. */
 export async function readEntry<Data>(storage: KeyValueStorage, key: string): Promise<Data | null> {
   try {
-    // An unreadable entry is later overwritten, so one failed read is not enough to give it up.
+    // An unreadable entry is later overwritten, so a failed read is retried once.
     const text = await storage.getItem(key).catch(() => storage.getItem(key));
     if (text === null) return null;
     const { version, data } = JSON.parse(text) as { version: number; data?: Data };

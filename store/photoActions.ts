@@ -15,7 +15,7 @@ export function createPhotoActions(
       // Another device may have deleted the session while the camera was open.
       if (!replica.catalog.getRow(sessionId)?.summary) return;
       await editSessionWithPhoto(sessionId, preparedPhoto, (photo) => setPhoto(kind, photo));
-      engine.planNow(sessionId);
+      engine.startPlanIfDue(sessionId);
     },
 
     async resolvePhotoUri(sessionId, photoId, size) {

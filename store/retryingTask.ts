@@ -17,7 +17,7 @@ type TaskOptions = {
 
 export type RetryingTask = ReturnType<typeof createRetryingTask>;
 
-/** Jitter of up to 25% keeps devices from retrying in step after an outage. */
+/** Jitter of up to 25% keeps devices from retrying simultaneously after an outage. */
 function getBackoffMs(failureCount: number): number {
   const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
   return backoffMs * (1 - Math.random() / 4);

@@ -20,7 +20,7 @@ export function createSessionActions(
         createSession({ ...input, photo }, now),
       );
       await replica.loadSession(sessionId);
-      engine.planNow(sessionId);
+      engine.startPlanIfDue(sessionId);
       return sessionId;
     },
 
@@ -38,12 +38,12 @@ export function createSessionActions(
         ...session,
         planFailure: null,
       }));
-      runtime?.engine.planNow(sessionId);
+      runtime?.engine.startPlanIfDue(sessionId);
     },
 
     setOverwhelmLevel(sessionId, level) {
       editSession(sessionId, (records) => setOverwhelmLevel(records, level));
-      getRuntime()?.engine.planNow(sessionId);
+      getRuntime()?.engine.startPlanIfDue(sessionId);
     },
 
     setPaused(sessionId, paused) {
@@ -67,7 +67,7 @@ export function createSessionActions(
         applyEdit(session, deleteSession(), replica.getWriteContext()),
       );
       if (await replica.flushWrites()) return;
-      // On a full disk, deleting the files first makes room for the tombstone.
+      // On a full disk, deleting the files first frees space for the tombstone.
       for (const photoId of photoIds) await photoFiles.deletePhoto(replica.userId, photoId);
       await replica.flushWrites();
     },

@@ -6,7 +6,7 @@ import type { RecordDraft, SessionRecords, StepRecord } from '@/types/records';
 
 import { listPlannedSteps } from './planEdits';
 
-/** Always selects at least one step, so asking for less never ends the session. */
+/** Always selects at least one step, so a lower level never completes the session. */
 function selectSteps(candidates: StepRecord[], count: number, level: OverwhelmLevel) {
   const eligible = level === 1 ? candidates.filter(isTinyStep) : candidates;
   const selected = eligible.slice(0, Math.max(count, 0));
@@ -25,7 +25,7 @@ export function setOverwhelmLevel(records: SessionRecords, level: OverwhelmLevel
   const untouchedSteps = plannedSteps.filter((step) => !hasUserWork(records, step.stepId));
   const touchedCount = plannedSteps.length - untouchedSteps.length;
   const plannedLevel = findCurrentPlan(records)?.level ?? level;
-  // Less never adds a step, and never keeps only a split step whose children were all deleted.
+  // A lower level adds no step, and never keeps only a split step whose children are all deleted.
   const candidates =
     level < session.overwhelmLevel
       ? untouchedSteps.filter((step) => listVisibleSubtree(records, step.stepId).length > 0)

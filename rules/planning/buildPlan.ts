@@ -25,7 +25,7 @@ export function getAddedStepRange({ level, existingSteps }: PlanOptions) {
 }
 
 /** Replaces a step that is too large for level 1 with its first part. */
-function shrinkStep(step: ValidatedStep): CandidateStep {
+function reduceToTinyStep(step: ValidatedStep): CandidateStep {
   if (isTinyStep(step)) return step;
   const [text] = splitText(step.text, []);
   return { ...step, text, minutes: Math.min(step.minutes / 2, MAX_TINY_STEP_MINUTES) };
@@ -35,7 +35,7 @@ function selectSteps(candidates: CandidateStep[], options: PlanOptions): Validat
   const { level, existingSteps } = options;
   const steps = prioritizeSteps(validateCandidates(candidates, existingSteps));
   const eligibleSteps =
-    level === 1 ? validateCandidates(steps.map(shrinkStep), existingSteps) : steps;
+    level === 1 ? validateCandidates(steps.map(reduceToTinyStep), existingSteps) : steps;
   return eligibleSteps.slice(0, getAddedStepRange(options).target);
 }
 

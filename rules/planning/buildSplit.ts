@@ -21,13 +21,13 @@ function isSmallerText(childText: string, parentText: string): boolean {
 }
 
 function selectChildTexts(proposedTexts: string[], { step, ancestorSteps }: SplitOptions) {
-  const lineage = [...ancestorSteps, step.text];
+  const pathTexts = [...ancestorSteps, step.text];
   const proposedSteps = proposedTexts.map((text) => ({ text }));
-  const texts = filterSteps(proposedSteps, lineage)
+  const texts = filterSteps(proposedSteps, pathTexts)
     .map(({ text }) => text)
     .filter((text) => isSmallerText(text, step.text))
     .slice(0, MAX_SPLIT_CHILD_COUNT);
-  const isOnTopic = sharesContentWord(texts.join(' '), lineage.join(' '));
+  const isOnTopic = sharesContentWord(texts.join(' '), pathTexts.join(' '));
   return texts.length >= MIN_SPLIT_CHILD_COUNT && isOnTopic
     ? texts
     : splitText(step.text, ancestorSteps);

@@ -1,3 +1,4 @@
+import { clampValue } from '@/rules/geometry';
 import { MAX_TINY_STEP_MINUTES } from '@/rules/overwhelmLevels';
 import { normalizeText } from '@/rules/text';
 import { containsBlockedWord, DEFAULT_ZONE } from '@/rules/wording';
@@ -33,7 +34,7 @@ export function validateCandidates(
   return filterSteps(candidates, excludedTexts)
     .filter(({ text, objectName }) => ACTION_PATTERN.test(text) && mentionsObject(text, objectName))
     .map((step) => {
-      const minutes = Math.min(Math.max(Math.ceil(step.minutes), 1), MAX_STEP_MINUTES);
+      const minutes = clampValue(Math.ceil(step.minutes), 1, MAX_STEP_MINUTES);
       return { ...step, zone: normalizeZone(step.zone), effort: getEffort(minutes), minutes };
     });
 }

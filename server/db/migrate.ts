@@ -6,7 +6,7 @@ import { Client } from 'pg';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url).href);
 
-/** Instances that start together take turns. The advisory lock ends with the connection. */
+/** An advisory lock serializes concurrent instances. It is released with the connection. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new Client(databaseUrl);
   await client.connect();

@@ -84,7 +84,7 @@ export async function openReplica(context: StoreContext, options: ReplicaOptions
     publishState();
   }
 
-  // Stored ahead of the buffer, because rewriting the damaged session erases the evidence.
+  // Bypasses the buffer, because the loss is undetectable once the session is rewritten.
   async function requireResync(): Promise<void> {
     updateEntry('sync', { isResyncRequired: true });
     await writeAccountEntry(keyValueStorage, account, 'sync', entries.sync).catch(reportError);

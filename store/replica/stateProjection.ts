@@ -15,7 +15,7 @@ export function projectAccountEntries(
   return {
     account,
     settings: reuseValue(previous.settings, buildSettings(settings.records)),
-    // The server's total stands in until every FuzzEvent has arrived.
+    // The server's total is used until every FuzzEvent has been pulled.
     fuzz: sync.isInitialSyncPending ? Math.max(home.fuzz, account.fuzz) : home.fuzz,
     recentSessions: reuseItems(previous.recentSessions, recentSessions),
     recentTags: reuseValue(previous.recentTags, home.recentTags),

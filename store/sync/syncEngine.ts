@@ -90,7 +90,7 @@ export function startSyncEngine(context: SyncContext, { onEpochChanged, onSynced
   }
 
   /** Call after an action that may have made the session's plan due. */
-  function planNow(sessionId: string): void {
+  function startPlanIfDue(sessionId: string): void {
     if (!isPlanDue(sessionId)) return;
     if (!state.getState().isOffline) {
       replica.updateLoadedSession(sessionId, (session) => setPlanning(session, true));
@@ -105,5 +105,10 @@ export function startSyncEngine(context: SyncContext, { onEpochChanged, onSynced
   recordTask.scheduleRun(LAUNCH_DELAY_MS);
   downloadTask.scheduleRun(LAUNCH_DELAY_MS);
 
-  return { syncNow, planNow, downloadPhoto, splitStep: createStepSplitter(context, pushRecords) };
+  return {
+    syncNow,
+    startPlanIfDue,
+    downloadPhoto,
+    splitStep: createStepSplitter(context, pushRecords),
+  };
 }

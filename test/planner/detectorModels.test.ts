@@ -2,7 +2,7 @@ import { test } from 'node:test';
 
 import { expect } from 'expect';
 
-import { toPixelRegion } from '@/server/planner/detector/boxes';
+import { getPixelRegion } from '@/server/planner/detector/boxes';
 import { MODELS } from '@/server/planner/detector/models';
 
 const CROP = { x: 0.5, y: 0, width: 0.5, height: 0.5 };
@@ -31,7 +31,7 @@ test('classifier probabilities add up within a label', () => {
 });
 
 test('a box that overflows the photo is clipped to it', () => {
-  const region = toPixelRegion(
+  const region = getPixelRegion(
     { x: 0.9, y: 1, width: 0.5, height: 0.5 },
     { width: 100, height: 50 },
   );

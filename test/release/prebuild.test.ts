@@ -26,13 +26,13 @@ function findCaptures(text, pattern) {
 }
 
 before(async () => {
-  await defaultProject.prebuild({ env });
-  await firebaseProject.prebuild({ env, files: firebaseFiles });
+  await defaultProject.runPrebuild({ env });
+  await firebaseProject.runPrebuild({ env, files: firebaseFiles });
 });
 
 after(() => {
-  defaultProject.remove();
-  firebaseProject.remove();
+  defaultProject.deleteDirectory();
+  firebaseProject.deleteDirectory();
 });
 
 for (const { title, project, hasFirebase } of [

@@ -25,13 +25,13 @@ function applyLevel(current, level) {
   return editRecords(current, setOverwhelmLevel(current, level));
 }
 
-/** Calls `verify` with the session before and after "less", following arbitrary edits. */
-function assertForAnyLowering(verify) {
+/** Calls `expectOutcome` with an arbitrarily edited session before and after lowering its level. */
+function assertForAnyLowering(expectOutcome) {
   const property = fc.property(editSequenceArbitrary, (edits) => {
     const edited = applyEditSequence(records, edits);
     const before = viewSession(edited);
     fc.pre(before.overwhelmLevel > 1);
-    verify(before, viewSession(applyLevel(edited, before.overwhelmLevel - 1)));
+    expectOutcome(before, viewSession(applyLevel(edited, before.overwhelmLevel - 1)));
   });
   fc.assert(property, PROPERTY_OPTIONS);
 }
@@ -40,7 +40,7 @@ test('level 1 leaves three tiny steps', () => {
   expect(viewSession(applyLevel(records, 1)).steps.map(isTinyStep)).toEqual([true, true, true]);
 });
 
-test("less keeps every done step and every step of the user's own", () => {
+test("a lower level keeps every done step and every step of the user's own", () => {
   assertForAnyLowering((before, after) => {
     const protectedSteps = before.steps.filter((step) => step.done || step.source === 'user');
 
@@ -48,17 +48,17 @@ test("less keeps every done step and every step of the user's own", () => {
   });
 });
 
-test('less never adds a step', () => {
+test('a lower level never adds a step', () => {
   assertForAnyLowering((before, after) =>
     expect(before.steps).toEqual(expect.arrayContaining(after.steps)),
   );
 });
 
-test('less never completes or reopens a session', () => {
+test('a lower level never completes or reopens a session', () => {
   assertForAnyLowering((before, after) => expect(after.status).toBe(before.status));
 });
 
-test('less keeps a step to do when the next step was split and its children deleted', () => {
+test('a lower level keeps a step to do when the next step was split and its children deleted', () => {
   const stepIds = listStepIds(records);
   const split = applySplit(applyTicks(records, stepIds.slice(0, 3)), stepIds[3]);
   const childIds = listStepIds(split).slice(3, 5);
@@ -70,11 +70,11 @@ test('less keeps a step to do when the next step was split and its children dele
   expect(viewSession(applyLevel(emptied, 1))).toMatchObject({ stepCount: 4, doneCount: 3 });
 });
 
-test("more restores hidden steps without a request, up to the plan's level", () => {
+test("a higher level restores hidden steps without a request, up to the plan's level", () => {
   expect(viewSession(applyLevel(applyLevel(records, 1), 3))).toEqual(viewSession(records));
 });
 
-test("more than the plan's level requests further steps", () => {
+test("a level above the plan's requests further steps", () => {
   const existingSteps = viewSession(records).steps.map((step) => step.text);
 
   expect(getPendingPlanRequest(applyLevel(records, 4))).toMatchObject({ level: 4, existingSteps });

@@ -20,13 +20,23 @@ function expectInside(inner, outer) {
   expect(inner.y + inner.height).toBeLessThanOrEqual(outer.height + 0.5);
 }
 
-test('both photos lie inside the image and do not overlap', () => {
+test('both photos lie inside the image', () => {
   fc.assert(
     fc.property(sizeArbitrary, optionsArbitrary, (size, options) => {
       const { before, after, ...frames } = getShareFrames(getAspectRatio(size), options);
 
       expectInside(before, frames);
       expectInside(after, frames);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('the two photos do not overlap', () => {
+  fc.assert(
+    fc.property(sizeArbitrary, optionsArbitrary, (size, options) => {
+      const { before, after } = getShareFrames(getAspectRatio(size), options);
+
       expect(after.x > before.x + before.width || after.y > before.y + before.height).toBe(true);
     }),
     PROPERTY_OPTIONS,

@@ -8,7 +8,7 @@ import { dropResponse } from './support/testNetwork';
 
 const { startDevice, startDevicePair } = setUpTestEnvironment();
 
-function expectNoTrace(device: TestDevice, deletedId: string) {
+function expectDataDeleted(device: TestDevice, deletedId: string) {
   expect(device.state).toMatchObject({ fuzz: 0, recentSessions: [], recentTags: [] });
   expect([...device.disk.keyValueStorage.items].join()).not.toContain(deletedId);
   expect(device.listPhotoIds()).toEqual([]);
@@ -21,7 +21,7 @@ test('deleting all data leaves nothing of it on the device', async () => {
 
   await device.actions.deleteAllData();
 
-  expectNoTrace(device, id);
+  expectDataDeleted(device, id);
 });
 
 test('a device with unsynced edits brings nothing back after all data is deleted', async () => {
@@ -31,8 +31,8 @@ test('a device with unsynced edits brings nothing back after all data is deleted
   await first.actions.deleteAllData();
   await syncDevices(second, first);
 
-  expectNoTrace(first, sessionId);
-  expectNoTrace(second, sessionId);
+  expectDataDeleted(first, sessionId);
+  expectDataDeleted(second, sessionId);
 });
 
 test('an open session becomes null when another device deletes all data', async () => {
@@ -46,14 +46,14 @@ test('an open session becomes null when another device deletes all data', async 
 
 test('a plan that arrives after all data is deleted is dropped', async () => {
   const device = await startDevice();
-  const { held, release } = device.network.holdResponse('plan');
-  const [sessionId] = await Promise.all([device.createSession(), held]);
+  const { suspension, releaseResponse } = device.network.suspendResponse('plan');
+  const [sessionId] = await Promise.all([device.createSession(), suspension]);
 
   await device.actions.deleteAllData();
-  release();
+  releaseResponse();
   await device.actions.syncNow();
 
-  expectNoTrace(device, sessionId);
+  expectDataDeleted(device, sessionId);
 });
 
 test('deleting the account leaves nothing of it on the device', async () => {
@@ -63,7 +63,7 @@ test('deleting the account leaves nothing of it on the device', async () => {
 
   await device.actions.deleteAccount();
 
-  expectNoTrace(device, userId);
+  expectDataDeleted(device, userId);
   expect(await device.disk.tokenStore.readToken()).toBeNull();
 });
 
@@ -76,7 +76,7 @@ test('an account deletion whose response was lost completes at the next sync', a
   await device.actions.syncNow();
   await device.waitForWrites();
 
-  expectNoTrace(device, userId);
+  expectDataDeleted(device, userId);
 });
 
 for (const actionName of ['deleteAllData', 'deleteAccount']) {

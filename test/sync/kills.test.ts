@@ -10,19 +10,19 @@ import { setUpTestEnvironment } from './support/testEnvironment';
 
 const { getServer, startDevice, startSignedOutDevice } = setUpTestEnvironment();
 
-type Scenario = { device: TestDevice; operation(): Promise<unknown>; verify(): unknown };
+type Scenario = { device: TestDevice; runOperation(): Promise<unknown>; expectOutcome(): unknown };
 
 /** Repeats a scenario with a kill before its first write, its second, and so on to its end. */
 function testEveryKillPoint(title: string, createScenario: () => Promise<Scenario>) {
   test(`a kill at any write of ${title}`, async () => {
     let changeCount = 0;
     for (let wasInterrupted = true; wasInterrupted; changeCount += 1) {
-      const { device, operation, verify } = await createScenario();
-      wasInterrupted = await device.interruptOperation(changeCount, operation);
+      const { device, runOperation, expectOutcome } = await createScenario();
+      wasInterrupted = await device.interruptOperation(changeCount, runOperation);
       await device.fireTimers();
       await device.actions.syncNow();
       await device.waitForWrites();
-      await verify();
+      await expectOutcome();
       expect(device.reportedErrors).toEqual([]);
     }
     expect(changeCount).toBeGreaterThan(2);
@@ -34,12 +34,12 @@ testEveryKillPoint('a new session leaves one whole session or nothing', async ()
   let wasCreated = false;
   return {
     device,
-    async operation() {
+    async runOperation() {
       await device.createSession();
       wasCreated = true;
       await device.actions.syncNow();
     },
-    verify() {
+    expectOutcome() {
       const { allSessions } = device.state;
       const hasSession = wasCreated || allSessions.length > 0;
       expect(allSessions).toMatchObject(hasSession ? [{ status: 'active', stepCount: 3 }] : []);
@@ -55,8 +55,8 @@ testEveryKillPoint("a tick's sync awards its Fuzz once", async () => {
   await device.waitForWrites();
   return {
     device,
-    operation: device.actions.syncNow,
-    verify: () => expect(device.state).toMatchObject({ fuzz: 5, account: { fuzz: 5 } }),
+    runOperation: device.actions.syncNow,
+    expectOutcome: () => expect(device.state).toMatchObject({ fuzz: 5, account: { fuzz: 5 } }),
   };
 });
 
@@ -69,8 +69,8 @@ testEveryKillPoint('a retake leaves exactly the photos that the session refers t
   await device.waitForWrites();
   return {
     device,
-    operation: takeAfterPhoto,
-    async verify() {
+    runOperation: takeAfterPhoto,
+    async expectOutcome() {
       const { beforePhoto, afterPhoto } = await device.loadSession(id);
       expect(device.listPhotoIds()).toEqual([beforePhoto.photoId, afterPhoto.photoId]);
     },
@@ -84,8 +84,8 @@ testEveryKillPoint('a first sync loses and doubles no session', async () => {
   await device.actions.completeSignIn(signInResponse);
   return {
     device,
-    operation: device.actions.syncNow,
-    verify: () => expect(device.state.allSessions).toHaveLength(18),
+    runOperation: device.actions.syncNow,
+    expectOutcome: () => expect(device.state.allSessions).toHaveLength(18),
   };
 });
 
@@ -95,11 +95,11 @@ testEveryKillPoint("a change of account never pushes one account's data to the o
   const signInResponse = await getServer().signIn();
   return {
     device,
-    async operation() {
+    async runOperation() {
       await device.actions.signOut();
       await device.actions.completeSignIn(signInResponse);
     },
-    async verify() {
+    async expectOutcome() {
       const observer = await startDevice({ email: signInResponse.account.email });
       expect(observer.state.settings.soundOn).toBe(true);
     },
@@ -112,8 +112,8 @@ for (const actionName of ['deleteAllData', 'deleteAccount']) {
     const { id } = await device.createPlannedSession();
     return {
       device,
-      operation: device.actions[actionName],
-      async verify() {
+      runOperation: device.actions[actionName],
+      async expectOutcome() {
         const rows = await getServer().queryRows('SELECT id FROM sessions WHERE id = $1', [id]);
         const isStored = [...device.disk.keyValueStorage.items].join().includes(id);
         expect(isStored).toBe(rows.length > 0);

@@ -50,8 +50,8 @@ test('a downloaded photo is available offline after a restart', async () => {
 
 test('downloads that a kill interrupted continue at launch', async () => {
   const { second, photoId } = await startSecondDevice();
-  const { held } = second.network.holdResponse('download');
-  await Promise.all([second.actions.syncNow(), held]);
+  const { suspension } = second.network.suspendResponse('download');
+  await Promise.all([second.actions.syncNow(), suspension]);
 
   await second.restart();
   await second.fireTimers();
@@ -63,8 +63,8 @@ test('a photo that the server fails to send blocks no other download', async () 
   const { first, second, photoId } = await startSecondDevice();
   await first.createPlannedSession();
   const failRequest = respondWithError(500, 'internal_error');
-  second.network.intercept('download', (request, forward) =>
-    request.url.includes(photoId) ? forward() : failRequest(request, forward),
+  second.network.intercept('download', (request, forwardRequest) =>
+    request.url.includes(photoId) ? forwardRequest() : failRequest(request, forwardRequest),
   );
 
   await second.actions.syncNow();
@@ -83,11 +83,11 @@ test('a login page is never stored as a photo', async () => {
 
 test('deleting a session during its download leaves no file', async () => {
   const { second, sessionId, resolveThumbnail } = await startSecondDevice();
-  const { held, release } = second.network.holdResponse('download');
-  await Promise.all([second.actions.syncNow(), held]);
+  const { suspension, releaseResponse } = second.network.suspendResponse('download');
+  await Promise.all([second.actions.syncNow(), suspension]);
 
   await second.actions.deleteSession(sessionId);
-  release();
+  releaseResponse();
   await resolveThumbnail();
 
   expect(second.listPhotoIds()).toEqual([]);
@@ -95,24 +95,33 @@ test('deleting a session during its download leaves no file', async () => {
 
 test('deleting a session during its upload leaves no photo on the server', async () => {
   const device = await startDevice();
-  const { held, release } = device.network.holdResponse('upload');
-  const [sessionId] = await Promise.all([device.createSession(), held]);
+  const { suspension, releaseResponse } = device.network.suspendResponse('upload');
+  const [sessionId] = await Promise.all([device.createSession(), suspension]);
 
   await device.actions.deleteSession(sessionId);
-  release();
+  releaseResponse();
   await device.actions.syncNow();
 
   expect(await getServer().listObjectKeys(device.state.account.id)).toEqual([]);
 });
 
-test('deleting a session offline removes its files and its content at once', async () => {
+async function deleteSessionOffline() {
   const device = await startDevice();
   const { id, steps } = await device.createPlannedSession(1, ['Bedroom']);
   device.network.disconnect();
-
   await device.actions.deleteSession(id);
+  return { device, steps };
+}
+
+test('deleting a session offline removes its photo files', async () => {
+  const { device } = await deleteSessionOffline();
 
   expect(device.listPhotoIds()).toEqual([]);
+});
+
+test('deleting a session offline removes its text from storage', async () => {
+  const { device, steps } = await deleteSessionOffline();
+
   const storedText = [...device.disk.keyValueStorage.items.values()].join();
   expect(storedText).not.toContain('Bedroom');
   expect(storedText).not.toContain(steps[0].text);

@@ -78,9 +78,9 @@ test('an offline retry never shows the session as planning', async () => {
 
 test('a session that was planning at a kill is pending_plan at launch', async () => {
   const device = await startDevice();
-  const { held } = device.network.holdResponse('plan');
+  const { suspension } = device.network.suspendResponse('plan');
   const id = await device.createSession();
-  await held;
+  await suspension;
 
   await device.restart();
 
@@ -159,9 +159,9 @@ test('a higher level adds steps without another upload', async () => {
 for (const route of ['upload', 'plan']) {
   test(`a slow ${route} does not delay the push of a tick`, async () => {
     const { first, sessionId, stepIds } = await startDevicePair();
-    const { held } = first.network.holdResponse(route);
+    const { suspension } = first.network.suspendResponse(route);
     await first.createSession();
-    await held;
+    await suspension;
 
     first.actions.setStepDone(sessionId, stepIds[0], true);
     await first.fireTimers();
@@ -170,22 +170,37 @@ for (const route of ['upload', 'plan']) {
   });
 }
 
-test('a backlog of plans goes out one at a time, and does not delay a new session', async () => {
+/** Two plans are pending after a restart, and the response to the first is suspended. */
+async function startPlanBacklog() {
   const device = await startDevice();
   device.network.disconnect();
   await device.createPlannedSession();
   await device.createPlannedSession();
   await device.restart();
   device.network.clearFaults();
-  const { held } = device.network.holdResponse('plan');
+  const { suspension } = device.network.suspendResponse('plan');
   void device.actions.syncNow();
-  await held;
+  await suspension;
+  return device;
+}
+
+function listStatuses(device) {
+  return device.state.allSessions.map(({ status }) => status).sort();
+}
+
+test('a backlog of plans is requested one at a time', async () => {
+  const device = await startPlanBacklog();
+
+  expect(listStatuses(device)).toEqual(['pending_plan', 'planning']);
+});
+
+test('a new session is planned ahead of a backlog', async () => {
+  const device = await startPlanBacklog();
 
   const id = await device.createSession();
   await waitUntil(() => device.getSession(id).status === 'active');
 
-  const statuses = device.state.allSessions.map(({ status }) => status);
-  expect(statuses.sort()).toEqual(['active', 'pending_plan', 'planning']);
+  expect(listStatuses(device)).toEqual(['active', 'pending_plan', 'planning']);
 });
 
 test('a device does not retry a plan whose photo is only on another device', async () => {

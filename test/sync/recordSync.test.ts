@@ -74,12 +74,12 @@ test('changes made offline are pushed at the next launch', async () => {
 test('a record that changes while its push is in flight is pushed again', async () => {
   const { first, second, sessionId } = await startDevicePair();
   first.actions.setTags(sessionId, ['Pushed']);
-  const { held, release } = first.network.holdResponse('sync');
+  const { suspension, releaseResponse } = first.network.suspendResponse('sync');
   void first.actions.syncNow();
-  await held;
+  await suspension;
 
   first.actions.setTags(sessionId, ['Changed']);
-  release();
+  releaseResponse();
   await syncDevices(first, second);
 
   expect(second.getSession(sessionId).tags).toEqual(['Changed']);

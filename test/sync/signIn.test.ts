@@ -111,10 +111,10 @@ test('a lost refresh response signs nobody out', async () => {
 
 test('the refusal of a token that was rotated meanwhile signs nobody out', async () => {
   const device = await startDevice();
-  device.network.intercept('account', async (_request, forward) => {
+  device.network.intercept('account', async (_request, forwardRequest) => {
     await rotateToken(device);
     await device.actions.syncNow();
-    return forward();
+    return forwardRequest();
   });
 
   await expect(device.store.api.getAccount()).rejects.toMatchObject({ code: 'invalid_token' });
@@ -136,9 +136,9 @@ test('sign-out works offline', async () => {
 test('sign-out revokes the token', async () => {
   const device = await startDevice();
   const token = await device.disk.tokenStore.readToken();
-  const { held } = device.network.holdResponse('sign-out');
+  const { suspension } = device.network.suspendResponse('sign-out');
 
-  await Promise.all([device.actions.signOut(), held]);
+  await Promise.all([device.actions.signOut(), suspension]);
 
   const api = createApiClient({ apiUrl: getServer().url, getBearerToken: () => token });
   await expect(api.getAccount()).rejects.toMatchObject({ code: 'invalid_token' });
@@ -169,13 +169,13 @@ test("an account's unsynced work waits while another account uses the device", a
 test('a late response for the previous account is dropped', async () => {
   const { first, second } = await startDevicePair();
   await first.createPlannedSession();
-  const { held, release } = second.network.holdResponse('sync');
+  const { suspension, releaseResponse } = second.network.suspendResponse('sync');
   const lateSync = second.actions.syncNow();
-  await held;
+  await suspension;
 
   await second.actions.signOut();
   await second.signIn();
-  release();
+  releaseResponse();
   await lateSync;
 
   expect(second.state.recentSessions).toEqual([]);

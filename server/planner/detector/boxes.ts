@@ -40,7 +40,7 @@ export function createGrid(columnCount: number, size: number): Box[] {
 }
 
 /** The part of `box` inside an image, at least one pixel large, for sharp's `extract`. */
-export function toPixelRegion(box: Box, { width, height }: Size) {
+export function getPixelRegion(box: Box, { width, height }: Size) {
   const left = clampValue(Math.round(box.x * width), 0, width - 1);
   const top = clampValue(Math.round(box.y * height), 0, height - 1);
   return {

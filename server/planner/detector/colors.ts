@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { projectBox, toPixelRegion, type Box } from './boxes';
+import { projectBox, getPixelRegion, type Box } from './boxes';
 
 const COLOR_NAMES = ['red', 'green', 'blue'] as const;
 type ColorName = (typeof COLOR_NAMES)[number];
@@ -23,7 +23,7 @@ function classifyPixel([red = 0, green = 0, blue = 0]: Uint8Array): ColorName | 
 export async function findColorName(photo: Buffer, box: Box): Promise<ColorName | undefined> {
   const image = sharp(photo);
   const pixels = await image
-    .extract(toPixelRegion(projectBox(CENTER_BOX, box), await image.metadata()))
+    .extract(getPixelRegion(projectBox(CENTER_BOX, box), await image.metadata()))
     .resize(SAMPLE_EDGE_PIXELS, SAMPLE_EDGE_PIXELS, { fit: 'fill' })
     .raw()
     .toBuffer();

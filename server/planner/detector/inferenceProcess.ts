@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
-import { toPixelRegion } from './boxes';
+import { getPixelRegion } from './boxes';
 import { loadModel } from './liteRt';
 import { MODELS, type Detection, type ModelName } from './models';
 
@@ -17,7 +17,7 @@ async function runTask({ modelName, modelDirectory, photo }: InferenceTask): Pro
   const detections: Detection[] = [];
   for (const crop of crops) {
     const pixels = await sharp(data, { raw: info })
-      .extract(toPixelRegion(crop, info))
+      .extract(getPixelRegion(crop, info))
       .resize(inputSize, inputSize, { fit: 'fill' })
       .toBuffer();
     detections.push(...decodeOutputs(runModel(pixels, inputSize), crop));

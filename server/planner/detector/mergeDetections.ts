@@ -5,7 +5,7 @@ import type { Detection } from './models';
 /** A real object appears in several crops, and a false one seldom does. */
 const VOTE_COUNT = 3;
 const MIN_OVERLAP = 0.5;
-const MIN_RIVAL_OVERLAP = 0.6;
+const MIN_SUPPRESSION_OVERLAP = 0.6;
 const MIN_DETECTOR_SCORE = 0.55;
 const MIN_CLASSIFIER_SCORE = 0.33;
 
@@ -45,13 +45,13 @@ function clusterDetections(detections: Detection[]): Detection[] {
   });
 }
 
-function isOutscored(object: Detection, rival: Detection): boolean {
-  const labels = [object.label, rival.label];
-  if (rival.score <= object.score || !labels.every(hasExactBox)) return false;
+function isOutscored(object: Detection, otherObject: Detection): boolean {
+  const labels = [object.label, otherObject.label];
+  if (otherObject.score <= object.score || !labels.every(hasExactBox)) return false;
   const overlap = labels.every((label) => FURNITURE_LABELS.includes(label))
-    ? getContainment(object.box, rival.box)
-    : Math.min(...getOverlaps(object, rival));
-  return overlap >= MIN_RIVAL_OVERLAP;
+    ? getContainment(object.box, otherObject.box)
+    : Math.min(...getOverlaps(object, otherObject));
+  return overlap >= MIN_SUPPRESSION_OVERLAP;
 }
 
 function isPartOf(object: Detection, container: Detection): boolean {
@@ -59,7 +59,7 @@ function isPartOf(object: Detection, container: Detection): boolean {
   return (
     containerLabels.includes(container.label) &&
     isConfident(container) &&
-    getContainment(object.box, container.box) >= MIN_RIVAL_OVERLAP
+    getContainment(object.box, container.box) >= MIN_SUPPRESSION_OVERLAP
   );
 }
 
@@ -67,7 +67,9 @@ function isPartOf(object: Detection, container: Detection): boolean {
 export function mergeDetections(detections: Detection[]): Detection[] {
   return clusterDetections(detections)
     .filter((object) => hasExactBox(object.label) || isConfident(object))
-    .filter((object, _, objects) => !objects.some((rival) => isOutscored(object, rival)))
+    .filter(
+      (object, _, objects) => !objects.some((otherObject) => isOutscored(object, otherObject)),
+    )
     .filter((object, _, objects) => !objects.some((container) => isPartOf(object, container)))
     .sort((left, right) => right.score - left.score);
 }

@@ -101,7 +101,7 @@ export async function writeSteps(photo: Buffer, reading: SceneReading): Promise<
   const clearingSteps = firstSteps.flatMap(({ zone }) => listClearingSteps(zone));
   return [
     ...firstSteps,
-    // One early step about the wider room keeps a short list from dwelling on a single cup.
+    // One early step about the wider room keeps a short list from covering only one object.
     ...[...clearingSteps, ...fixtureSteps].slice(0, 1),
     ...dishGroups.map(writeWashStep),
     ...dishGroups.map(writeDryStep),

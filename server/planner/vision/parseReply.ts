@@ -7,11 +7,11 @@ import type { ChatReply } from './chatClient';
 /** The server worked, but the model's text is unusable. Another sample may succeed. */
 export class InvalidReplyError extends PlannerError {}
 
-/** Servers do not always apply the schema, so thoughts, fences or prose may surround the JSON. */
+/** Some servers ignore the schema, so reasoning, code fences or prose may surround the JSON. */
 function parseJsonObject(content: string): unknown {
-  const answer = content.replace(/^[^]*<\/think>/, '');
+  const replyText = content.replace(/^[^]*<\/think>/, '');
   try {
-    return JSON.parse(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1));
+    return JSON.parse(replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1));
   } catch {
     throw new InvalidReplyError('The model reply is not a JSON object.');
   }

@@ -11,7 +11,7 @@ import { createImagePart, type ChatRequest } from './chatClient';
 
 const IMAGE_EDGE_PIXELS = 768;
 /** Lets the model name a few more objects than it writes steps for. */
-const SPARE_OBJECT_COUNT = 2;
+const EXTRA_OBJECT_COUNT = 2;
 // About twice the expected length, so that only a reply that loops is truncated.
 const BASE_TOKEN_LIMIT = 150;
 const TOKEN_LIMIT_PER_STEP = 70;
@@ -46,7 +46,7 @@ function createReplyJsonSchema(stepCount: number, maxMinutes: number) {
   const stepSchema = steps.element.extend({ min: z.int().min(1).max(maxMinutes) });
   return z.toJSONSchema(
     planReplySchema.extend({
-      objects: objects.max(stepCount + SPARE_OBJECT_COUNT),
+      objects: objects.max(stepCount + EXTRA_OBJECT_COUNT),
       steps: z.array(stepSchema).max(stepCount),
     }),
   );

@@ -26,7 +26,7 @@ export function createNativeProject() {
   return {
     directory,
 
-    async prebuild({ files = {}, env = {} }) {
+    async runPrebuild({ files = {}, env = {} }) {
       for (const input of PREBUILD_INPUTS) {
         cpSync(join(REPOSITORY_ROOT, input), join(directory, input), { recursive: true });
       }
@@ -46,6 +46,6 @@ export function createNativeProject() {
     },
 
     readFile: (path) => readFileSync(join(directory, path), 'utf8'),
-    remove: () => rmSync(directory, { recursive: true }),
+    deleteDirectory: () => rmSync(directory, { recursive: true }),
   };
 }

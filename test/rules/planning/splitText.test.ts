@@ -10,8 +10,8 @@ fc.configureGlobal({ seed: 1, numRuns: 200 });
 function listSplits(text, ancestorSteps = []) {
   if (ancestorSteps.length === MAX_SPLIT_DEPTH) return [];
   const children = splitText(text, ancestorSteps);
-  const lineage = [...ancestorSteps, text];
-  return [{ lineage, children }, ...children.flatMap((child) => listSplits(child, lineage))];
+  const pathTexts = [...ancestorSteps, text];
+  return [{ pathTexts, children }, ...children.flatMap((child) => listSplits(child, pathTexts))];
 }
 
 function listDescendants(text) {
@@ -89,8 +89,8 @@ describe('for any text', () => {
   test('no child repeats its sibling or an ancestor', () => {
     fc.assert(
       fc.property(textArbitrary, (text) => {
-        for (const { lineage, children } of listSplits(text)) {
-          expect([...new Set([...lineage, ...children])]).toEqual([...lineage, ...children]);
+        for (const { pathTexts, children } of listSplits(text)) {
+          expect([...new Set([...pathTexts, ...children])]).toEqual([...pathTexts, ...children]);
         }
       }),
     );

@@ -34,7 +34,7 @@ function expectNoTickLost(outcome: Outcome) {
   }
 }
 
-function expectNoStepResurrected({ session, deletedStepIds }: Outcome) {
+function expectDeletedStepsAbsent({ session, deletedStepIds }: Outcome) {
   expect(session?.steps.filter((step) => deletedStepIds.has(step.id)) ?? []).toEqual([]);
 }
 
@@ -83,7 +83,7 @@ export async function expectInvariants(server: TestServer, devices: TestDevice[]
   expect(rows).toHaveLength(outcomes.length);
   expect(sessions.filter((session) => session.isPlanPending)).toEqual([]);
   outcomes.forEach(expectNoTickLost);
-  outcomes.forEach(expectNoStepResurrected);
+  outcomes.forEach(expectDeletedStepsAbsent);
 
   const expectedFuzz = outcomes.map(computeExpectedFuzz).reduce((sum, value) => sum + value, 0);
   expect({ device: fuzz, server: account.fuzz }).toEqual({

@@ -6,7 +6,7 @@ import { DAY_MS, type TestDevice } from '@/test/sync/support/testDevice';
 import {
   dropRequest,
   dropResponse,
-  forwardRequest,
+  passThroughRequest,
   respondWithError,
 } from '@/test/sync/support/testNetwork';
 import type { Session, Step } from '@/types/session';
@@ -14,43 +14,43 @@ import type { Session, Step } from '@/types/session';
 import { createSessionLog, type HistoryLog, logTick, type SessionLog } from './historyLog';
 import { createRandom, type Random } from './random';
 
-export type Turn = { device: TestDevice; random: Random; log: HistoryLog };
-type SessionTurn = Turn & { session: Session; sessionLog: SessionLog };
-type StepTurn = SessionTurn & { step: Step };
+export type OperationContext = { device: TestDevice; random: Random; log: HistoryLog };
+type SessionContext = OperationContext & { session: Session; sessionLog: SessionLog };
+type StepContext = SessionContext & { step: Step };
 
 const UNRELIABLE_INTERCEPTORS = [
-  forwardRequest,
-  forwardRequest,
-  forwardRequest,
+  passThroughRequest,
+  passThroughRequest,
+  passThroughRequest,
   dropRequest,
   dropResponse,
   respondWithError(500, 'internal_error'),
 ];
 
-export async function createSession({ device, random, log }: Turn) {
+export async function createSession({ device, random, log }: OperationContext) {
   const { epoch } = device.state.account;
   const sessionId = await device.createSession(random.drawItem([1, 1, 2] as const));
   log.set(sessionId, createSessionLog(epoch));
 }
 
-function toggleStep({ device, session, sessionLog, step }: StepTurn) {
+function toggleStep({ device, session, sessionLog, step }: StepContext) {
   device.actions.setStepDone(session.id, step.id, !step.done);
   logTick(sessionLog, device, step, !step.done);
 }
 
-function tickRemainingSteps(turn: SessionTurn) {
-  for (const step of turn.session.steps) if (!step.done) toggleStep({ ...turn, step });
+function tickRemainingSteps(context: SessionContext) {
+  for (const step of context.session.steps) if (!step.done) toggleStep({ ...context, step });
 }
 
-function editStep({ device, random, session, step }: StepTurn) {
+function editStep({ device, random, session, step }: StepContext) {
   device.actions.setStepText(session.id, step.id, `Edit ${random.drawInteger(1000)}`);
 }
 
-function addStep({ device, random, session }: SessionTurn) {
+function addStep({ device, random, session }: SessionContext) {
   device.actions.addStep(session.id, { text: 'Custom step', effort: random.drawItem(EFFORTS) });
 }
 
-function deleteStep({ device, random, session, sessionLog, step }: StepTurn) {
+function deleteStep({ device, random, session, sessionLog, step }: StepContext) {
   const undoDeletion = device.actions.deleteStep(session.id, step.id);
   sessionLog.deletedStepIds.add(step.id);
   if (step.done) logTick(sessionLog, device, step, false);
@@ -62,45 +62,49 @@ function deleteStep({ device, random, session, sessionLog, step }: StepTurn) {
   if (restored?.done) logTick(sessionLog, device, restored, true);
 }
 
-function splitStep({ device, session, step }: StepTurn) {
+function splitStep({ device, session, step }: StepContext) {
   return device.actions.splitStep(session.id, step.id);
 }
 
-function undoSplit({ device, session, step }: StepTurn) {
+function undoSplit({ device, session, step }: StepContext) {
   if (step.parentStepId) device.actions.undoSplit(session.id, step.parentStepId);
 }
 
-function changeLevel({ device, random, session }: SessionTurn) {
+function changeLevel({ device, random, session }: SessionContext) {
   device.actions.setOverwhelmLevel(session.id, random.drawItem(OVERWHELM_LEVELS));
 }
 
-function editSession({ device, random, session }: SessionTurn) {
+function editSession({ device, random, session }: SessionContext) {
   device.actions.setTags(session.id, [`tag ${random.drawInteger(5)}`]);
   device.actions.setPaused(session.id, random.drawBoolean());
 }
 
-function takePhoto({ device, random, session }: SessionTurn) {
+function takePhoto({ device, random, session }: SessionContext) {
   const kind = random.drawItem(['before', 'after', 'after'] as const);
   return device.actions.savePhoto(session.id, kind, SAMPLE_PHOTO);
 }
 
-async function deleteSession({ device, session, sessionLog }: SessionTurn) {
+async function deleteSession({ device, session, sessionLog }: SessionContext) {
   await device.actions.deleteSession(session.id);
   sessionLog.isDeleted = true;
 }
 
-async function deleteAllData({ device }: Turn) {
+async function deleteAllData({ device }: OperationContext) {
   await device.actions.deleteAllData().catch((error) => {
     if (!(error instanceof ApiError)) throw error;
   });
 }
 
-function changeSetting({ device, random }: Turn) {
+function changeSetting({ device, random }: OperationContext) {
   device.actions.updateSetting(random.drawItem(['soundOn', 'hapticsOn']), random.drawBoolean());
 }
 
-function changeNetwork({ device, random }: Turn) {
-  const interceptors = random.drawItem([[forwardRequest], [dropRequest], UNRELIABLE_INTERCEPTORS]);
+function changeNetwork({ device, random }: OperationContext) {
+  const interceptors = random.drawItem([
+    [passThroughRequest],
+    [dropRequest],
+    UNRELIABLE_INTERCEPTORS,
+  ]);
   // Its own sequence, so that the timing of requests never shifts the sequence of operations.
   const faultRandom = createRandom(String(random.drawInteger(1e9)));
   device.network.intercept('*', (...parameters) =>
@@ -109,38 +113,38 @@ function changeNetwork({ device, random }: Turn) {
 }
 
 /** The offset from the last sync is wrong until the next one, and the token becomes due. */
-function changeClock({ device, random }: Turn) {
+function changeClock({ device, random }: OperationContext) {
   device.clock.skewMs = random.drawItem([-DAY_MS, 0, DAY_MS]);
 }
 
-function syncDevice({ device }: Turn) {
+function syncDevice({ device }: OperationContext) {
   return device.actions.syncNow();
 }
 
-function startBackgroundSync({ device }: Turn) {
+function startBackgroundSync({ device }: OperationContext) {
   void device.actions.syncNow();
 }
 
-function killDuringSync({ device, random }: Turn) {
+function killDuringSync({ device, random }: OperationContext) {
   return device.interruptOperation(random.drawInteger(6), device.actions.syncNow);
 }
 
-function bindToSession(operation: (turn: SessionTurn) => unknown) {
-  return async (turn: Turn) => {
-    const sessionId = turn.random.drawItem([...turn.log.keys()].slice(-3));
-    const session = await turn.device.loadSession(sessionId);
-    if (session) await operation({ ...turn, session, sessionLog: turn.log.get(sessionId) });
+function bindToSession(operation: (context: SessionContext) => unknown) {
+  return async (context: OperationContext) => {
+    const sessionId = context.random.drawItem([...context.log.keys()].slice(-3));
+    const session = await context.device.loadSession(sessionId);
+    if (session) await operation({ ...context, session, sessionLog: context.log.get(sessionId) });
   };
 }
 
-function bindToStep(operation: (turn: StepTurn) => unknown) {
-  return bindToSession((turn) => {
-    const step = turn.random.drawItem(turn.session.steps);
-    return step && operation({ ...turn, step });
+function bindToStep(operation: (context: StepContext) => unknown) {
+  return bindToSession((context) => {
+    const step = context.random.drawItem(context.session.steps);
+    return step && operation({ ...context, step });
   });
 }
 
-const WEIGHTED_OPERATIONS: [weight: number, operation: (turn: Turn) => unknown][] = [
+const WEIGHTED_OPERATIONS: [weight: number, operation: (context: OperationContext) => unknown][] = [
   [3, createSession],
   [24, bindToStep(toggleStep)],
   [5, bindToSession(tickRemainingSteps)],
@@ -165,14 +169,14 @@ const OPERATION_POOL = WEIGHTED_OPERATIONS.flatMap(([weight, operation]) =>
   Array(weight).fill(operation),
 );
 
-export async function runRandomOperation(turn: Turn) {
-  const { epoch } = turn.device.state.account;
+export async function runRandomOperation(context: OperationContext) {
+  const { epoch } = context.device.state.account;
   try {
-    await turn.random.drawItem(OPERATION_POOL)(turn);
+    await context.random.drawItem(OPERATION_POOL)(context);
   } catch (error) {
     // An action rejects if a background sync applies "Delete all data" while it runs.
-    await turn.device.waitForWrites();
-    if (turn.device.state.account.epoch === epoch) throw error;
+    await context.device.waitForWrites();
+    if (context.device.state.account.epoch === epoch) throw error;
   }
-  await turn.device.waitForWrites();
+  await context.device.waitForWrites();
 }

@@ -7,15 +7,16 @@ import type { TestServer } from '@/test/server/support/testServer';
 type Request = { route: string; url: string; body: Buffer };
 type Response = { status: number; contentType?: string; body: string | Buffer };
 
-/** `forward` sends the request to the API. Returning null drops the connection. */
+/** `forwardRequest` sends the request to the API. Returning null drops the connection. */
 type Interceptor = (
   request: Request,
-  forward: () => Promise<Response>,
+  forwardRequest: () => Promise<Response>,
 ) => Promise<Response | null> | Response | null;
 
-export const forwardRequest: Interceptor = (_request, forward) => forward();
+export const passThroughRequest: Interceptor = (_request, forwardRequest) => forwardRequest();
 export const dropRequest: Interceptor = () => null;
-export const dropResponse: Interceptor = (_request, forward) => forward().then(() => null);
+export const dropResponse: Interceptor = (_request, forwardRequest) =>
+  forwardRequest().then(() => null);
 
 export function respondWithError(status: number, code: string): Interceptor {
   const body = JSON.stringify({ error: { code, message: 'Injected by the test.' } });
@@ -41,7 +42,7 @@ export async function startTestNetwork(server: TestServer) {
     const request = { route: getRoute(method, url), url, body };
     requests.push(request);
 
-    async function forward() {
+    async function forwardRequest() {
       const pendingReply = Promise.resolve(server.app.inject({ method, url, headers, body }));
       forwardedReplies.push(pendingReply);
       const reply = await pendingReply;
@@ -49,7 +50,7 @@ export async function startTestNetwork(server: TestServer) {
       return { status: reply.statusCode, contentType, body: reply.rawPayload };
     }
     const interceptor = interceptorsByRoute.get(request.route) ?? interceptorsByRoute.get('*');
-    const response = await (interceptor ?? forwardRequest)(request, forward);
+    const response = await (interceptor ?? passThroughRequest)(request, forwardRequest);
     if (!response) return void outgoing.destroy();
     outgoing.writeHead(response.status, { 'content-type': response.contentType ?? 'text/html' });
     outgoing.end(response.body);
@@ -67,20 +68,20 @@ export async function startTestNetwork(server: TestServer) {
     disconnect: () => void interceptorsByRoute.set('*', dropRequest),
     clearFaults: () => interceptorsByRoute.clear(),
 
-    /** Delays the next response of `route`. `held` resolves once the API has produced it. */
-    holdResponse(route: string) {
-      let release;
-      const released = new Promise((resolve) => (release = resolve));
-      const held = new Promise<void>((resolve) => {
-        interceptorsByRoute.set(route, async (_request, forward) => {
+    /** Delays the next response of `route`. `suspension` resolves once the API has produced it. */
+    suspendResponse(route: string) {
+      let releaseResponse;
+      const released = new Promise((resolve) => (releaseResponse = resolve));
+      const suspension = new Promise<void>((resolve) => {
+        interceptorsByRoute.set(route, async (_request, forwardRequest) => {
           interceptorsByRoute.delete(route);
-          const response = await forward();
+          const response = await forwardRequest();
           resolve();
           await released;
           return response;
         });
       });
-      return { held, release };
+      return { suspension, releaseResponse };
     },
 
     async stop() {
