@@ -18,23 +18,30 @@ export function AfterCapture({ navigation }: ScreenProps<'AfterCapture'>) {
   const savePhoto = useSavePhoto();
   const [overlayPercent, setOverlayPercent] = useState(OVERLAY_PERCENT.initial);
   const aspectRatio = getAspectRatio(beforePhoto);
+  const isLandscape = aspectRatio > 1;
 
-  async function acceptPhoto(source: SourcePhoto) {
+  async function acceptPhoto(source: SourcePhoto, rotationDegrees: number) {
     // The preview covers the viewfinder, so a center crop saves exactly what it showed.
-    await savePhoto(sessionId, 'after', source, aspectRatio);
+    await savePhoto(sessionId, 'after', source, {
+      aspectRatio,
+      // For a landscape photo, a sideways phone is deliberate and its picture is already upright.
+      rotationDegrees: isLandscape ? 0 : rotationDegrees,
+    });
     if (navigation.isFocused()) navigation.popTo('Compare', { sessionId });
   }
 
   return (
     <CameraScreen
       title="After photo"
-      subtitle={aspectRatio > 1 ? 'Line it up, phone upright' : 'Line it up with before'}
+      subtitle={isLandscape ? 'Line it up, phone upright' : 'Line it up with before'}
       aspectRatio={aspectRatio}
       zoom={beforePhoto.cameraZoom}
       onPhoto={acceptPhoto}
       overlay={
         <View
           testID="before-overlay"
+          // Android otherwise blends the photo and its background separately, which dims the preview.
+          needsOffscreenAlphaCompositing
           style={[StyleSheet.absoluteFill, { opacity: overlayPercent / 100 }]}
         >
           <SessionPhoto

@@ -18,11 +18,12 @@ export function Capture({ navigation, route }: ScreenProps<'Capture'>) {
   const savePhoto = useSavePhoto();
   const [zoomPercent, setZoomPercent] = useState(0);
 
+  // The user can go back while a photo is being processed.
   async function acceptPhoto(source: SourcePhoto) {
     if (retakenSessionId) {
       await savePhoto(retakenSessionId, 'before', source);
-      navigation.popTo('Checklist', { sessionId: retakenSessionId });
-    } else {
+      if (navigation.isFocused()) navigation.popTo('Checklist', { sessionId: retakenSessionId });
+    } else if (navigation.isFocused()) {
       navigation.navigate('Overwhelm', source);
     }
   }

@@ -6,6 +6,9 @@ import type { PreparedPhoto, SourcePhoto } from '@/types/session';
 
 const JPEG_QUALITY = 0.8;
 
+/** The photo is turned clockwise by `rotationDegrees`, then center-cropped to `aspectRatio`. */
+export type PhotoFraming = { rotationDegrees?: number; aspectRatio?: number };
+
 export class UndecodablePhotoError extends Error {
   override name = 'UndecodablePhotoError';
 }
@@ -27,13 +30,14 @@ async function saveResized(context: ImageManipulatorContext, size: Size) {
     .finally(() => image.release());
 }
 
-/** Re-encoding from pixels drops all metadata. With `aspectRatio`, it also crops at the center. */
+/** Re-encoding from pixels drops all metadata. */
 export async function preparePhoto(
   source: SourcePhoto,
-  aspectRatio?: number,
+  { rotationDegrees = 0, aspectRatio }: PhotoFraming = {},
 ): Promise<PreparedPhoto> {
   const context = ImageManipulator.manipulate(source.uri);
   try {
+    if (rotationDegrees !== 0) context.rotate(rotationDegrees);
     const sourceSize = await readUprightSize(context);
     const { x, y, ...cropSize } = getCenterCrop(
       sourceSize,

@@ -15,6 +15,7 @@ import type { SourcePhoto } from '@/types/session';
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
 import { describePhotoError, UNREADABLE_FILE_MESSAGE } from './describePhotoError';
+import { getViewfinderRotation } from './getViewfinderRotation';
 import { useCameraAccess } from './useCameraAccess';
 
 const SHUTTER_FAILED_MESSAGE = 'The camera wasn’t ready. Try that once more.';
@@ -24,12 +25,13 @@ type CameraScreenProps = {
   subtitle: string;
   aspectRatio: number;
   zoom: number;
-  /** On iOS, whether a phone held sideways takes a landscape photo. */
+  /** On iOS, whether a phone held sideways takes a landscape photo despite rotation lock. */
   followsDeviceOrientation?: boolean;
   toolbar?: ReactNode;
   overlay?: ReactNode;
   slider: ReactNode;
-  onPhoto: (source: SourcePhoto) => Promise<void>;
+  /** `rotationDegrees` turns the photo to match a portrait viewfinder. */
+  onPhoto: (source: SourcePhoto, rotationDegrees: number) => Promise<void>;
 };
 
 export function CameraScreen({
@@ -49,18 +51,24 @@ export function CameraScreen({
   const access = useCameraAccess();
   const cameraRef = useRef<CameraView>(null);
   const [hasMountError, setHasMountError] = useState(false);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const isCameraMounted = access === 'granted' && isFocused;
+  if (isCameraReady && !isCameraMounted) setIsCameraReady(false);
   const showPhotoError = (error: unknown) => showToast(describePhotoError(error));
 
   const [takePhoto, isTaking] = useAsyncAction(async () => {
+    // On Android, `takePictureAsync` never settles if the camera is still starting.
+    if (!isCameraReady) return showToast(SHUTTER_FAILED_MESSAGE);
     const picture = await cameraRef.current
-      ?.takePictureAsync({ imageType: 'jpg', quality: 0.92, shutterSound: false })
+      ?.takePictureAsync({ imageType: 'jpg', quality: 0.92, shutterSound: false, exif: true })
       .catch(() => showToast(SHUTTER_FAILED_MESSAGE));
-    if (picture) await onPhoto({ uri: picture.uri, cameraZoom: zoom });
+    if (picture)
+      await onPhoto({ uri: picture.uri, cameraZoom: zoom }, getViewfinderRotation(picture));
   }, showPhotoError);
 
   const [pickPhoto, isPicking] = useAsyncAction(async () => {
     const uri = await photoPicker.pickPhoto().catch(() => showToast(UNREADABLE_FILE_MESSAGE));
-    if (uri) await onPhoto({ uri, cameraZoom: 0 });
+    if (uri) await onPhoto({ uri, cameraZoom: 0 }, /* rotationDegrees */ 0);
   }, showPhotoError);
 
   if (access === 'denied' || hasMountError) {
@@ -89,11 +97,12 @@ export function CameraScreen({
         <AspectFit aspectRatio={aspectRatio}>
           {() => (
             <View testID="viewfinder" style={styles.viewfinder}>
-              {access === 'granted' && isFocused && (
+              {isCameraMounted && (
                 <CameraView
                   ref={cameraRef}
                   zoom={zoom}
                   responsiveOrientationWhenOrientationLocked={followsDeviceOrientation}
+                  onCameraReady={() => setIsCameraReady(true)}
                   onMountError={() => setHasMountError(true)}
                   style={StyleSheet.absoluteFill}
                 />

@@ -1,6 +1,6 @@
 import { useServices } from '@/context/ServicesContext';
 import { useActions } from '@/context/StoreContext';
-import { preparePhoto } from '@/services/preparePhoto';
+import { preparePhoto, type PhotoFraming } from '@/services/preparePhoto';
 import type { PhotoKind } from '@/types/records';
 import type { SourcePhoto } from '@/types/session';
 
@@ -12,9 +12,9 @@ export function useSavePhoto() {
     sessionId: string,
     kind: PhotoKind,
     source: SourcePhoto,
-    aspectRatio?: number,
+    framing?: PhotoFraming,
   ) {
-    await actions.savePhoto(sessionId, kind, await preparePhoto(source, aspectRatio));
+    await actions.savePhoto(sessionId, kind, await preparePhoto(source, framing));
     photoCache.clearCachedPhotos();
   };
 }

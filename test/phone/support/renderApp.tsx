@@ -92,6 +92,7 @@ export async function renderApp({
     cheerFeedback: { playSound: createAsyncMock(), playHaptic: createAsyncMock() },
     crashReporter: { reportError: jest.fn() },
     fileSharing: { shareFile: createAsyncMock() },
+    photoCache: { clearCachedPhotos: jest.fn() },
     photoFiles: createMemoryPhotoFiles(),
     photoLibrary: { savePhotos: createAsyncMock(true) },
     shareImageEncoder: { encodeImage: createAsyncMock(new Uint8Array([1])) },
