@@ -25,6 +25,7 @@ import { SceneView } from './SceneView';
 import { ShareFooter } from './ShareFooter';
 import { StickerControls } from './StickerControls';
 import { StickerLayer } from './StickerLayer';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useStickers } from './useStickers';
 
 const LAYOUT_TITLES: Record<ShareLayout, string> = {
@@ -59,9 +60,13 @@ export function ShareEditor({ uris }: ShareEditorProps) {
   };
   const frames = getShareFrames(photoAspectRatio, options);
   const scene = buildShareScene(frames, uris, options);
+  const markEditsShared = useDiscardConfirmation(options);
 
   return (
-    <Screen header={<ScreenBar title="Share" />} footer={<ShareFooter scene={scene} />}>
+    <Screen
+      header={<ScreenBar title="Share" />}
+      footer={<ShareFooter scene={scene} onShared={markEditsShared} />}
+    >
       <ScrollBody hasTextInput>
         <ChoiceChips
           label="Layout"

@@ -11,10 +11,11 @@ import type { ShareScene } from '@/types/share';
 
 import { OffscreenScene, type OffscreenSceneProps } from './OffscreenScene';
 
-type ShareFooterProps = { scene: ShareScene };
+/** `onShared` runs when the share sheet closes. expo-sharing does not report a cancellation. */
+type ShareFooterProps = { scene: ShareScene; onShared: () => void };
 
 /** Creates the image on demand and opens the share sheet. Nothing is uploaded. */
-export function ShareFooter({ scene }: ShareFooterProps) {
+export function ShareFooter({ scene, onShared }: ShareFooterProps) {
   const { shareImageEncoder, fileSharing, crashReporter } = useServices();
   const { showToast } = useToast();
   const [offscreenProps, setOffscreenProps] = useState<OffscreenSceneProps | null>(null);
@@ -34,6 +35,7 @@ export function ShareFooter({ scene }: ShareFooterProps) {
         mimeType: 'image/jpeg',
         writeContent: async (writeChunk) => writeChunk(bytes),
       });
+      onShared();
     },
     (error) => {
       crashReporter.reportError(error);
