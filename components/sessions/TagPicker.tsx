@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { TagIcon } from '@/components/icons';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
-import { TextField } from '@/components/ui/TextField';
 import { useStoreState } from '@/context/StoreContext';
 import { useToast } from '@/context/ToastContext';
 import { deduplicateTags, isSameTag, normalizeTags } from '@/rules/tags';
-import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/types/limits';
+import { MAX_TAG_COUNT } from '@/types/limits';
+
+import { TagField } from './TagField';
 
 const SUGGESTED_TAGS = ['Kitchen', 'Bedroom', 'Desk', 'Bathroom', 'Living room'];
 
@@ -18,7 +19,7 @@ export function TagPicker({ tags, onChange }: TagPickerProps) {
   const { showToast } = useToast();
   // Held in state, so selecting a tag never reorders the chips.
   const [knownTags, setKnownTags] = useState(() => [...tags, ...recentTags, ...SUGGESTED_TAGS]);
-  const [typedTag, setTypedTag] = useState<string | null>(null);
+  const [isTyping, setIsTyping] = useState(false);
   const choices = deduplicateTags([...knownTags, ...tags]);
 
   function addTag(tag: string) {
@@ -32,33 +33,19 @@ export function TagPicker({ tags, onChange }: TagPickerProps) {
     else addTag(tag);
   }
 
-  function commitTypedTag() {
-    const [normalizedTag] = normalizeTags([typedTag ?? '']);
-    setTypedTag(null);
+  function commitTypedTag(typedTag: string) {
+    const [normalizedTag] = normalizeTags([typedTag]);
+    setIsTyping(false);
     if (!normalizedTag) return;
     const tag = choices.find((choice) => isSameTag(choice, normalizedTag)) ?? normalizedTag;
     setKnownTags([tag, ...knownTags]);
     addTag(tag);
   }
 
-  if (typedTag !== null) {
-    return (
-      <TextField
-        label="Name this place"
-        icon={TagIcon}
-        placeholder="Hallway"
-        value={typedTag}
-        onChangeText={setTypedTag}
-        onBlur={commitTypedTag}
-        maxLength={MAX_TAG_LENGTH}
-        returnKeyType="done"
-        autoFocus
-      />
-    );
-  }
+  if (isTyping) return <TagField onCommit={commitTypedTag} />;
   return (
     <ChipScroller>
-      <Chip title="Add a tag" icon={TagIcon} onPress={() => setTypedTag('')} />
+      <Chip title="Add a tag" icon={TagIcon} onPress={() => setIsTyping(true)} />
       {choices.map((tag) => (
         <Chip
           key={tag}
