@@ -20,11 +20,18 @@ import type { ScreenProps } from '@/types/navigation';
 export function Paywall({ navigation, route }: ScreenProps<'Paywall'>) {
   const nextRoute = route.params?.next;
   const { offers, reloadOffers, purchasePlan, isPurchasing, restorePurchase, isRestoring } =
-    usePurchases(() => (nextRoute ? navigation.replace(nextRoute) : navigation.goBack()));
+    usePurchases(closePaywall);
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const selectedOffer =
     offers.status === 'loaded' ? offers.value.find((offer) => offer.planId === planId) : undefined;
   const terms = selectedOffer && describeOffer(selectedOffer);
+
+  function closePaywall() {
+    // If the user has already left, these actions would remove whichever screen is now on top.
+    if (!navigation.isFocused()) return;
+    if (nextRoute) navigation.replace(nextRoute);
+    else navigation.goBack();
+  }
 
   const footer = (
     <ActionFooter>
