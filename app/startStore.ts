@@ -14,6 +14,10 @@ export function startStore({ apiUrl, tokenStore, photoFiles, crashReporter }: Se
     createUuid: randomUUID,
     reportError: crashReporter.reportError,
   });
-  store.start().catch(crashReporter.reportError);
+  store.start().catch((error: unknown) => {
+    crashReporter.reportError(error);
+    // The splash screen stays while `authStatus` is 'loading'. Signing in reads storage again.
+    store.state.setState({ authStatus: 'signed_out' });
+  });
   return store;
 }
