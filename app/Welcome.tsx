@@ -17,10 +17,12 @@ export function Welcome() {
   const wasTokenRefused = useStoreState((state) => state.wasTokenRefused);
   const [email, setEmail] = useState('');
   const [requestId, setRequestId] = useState<string | null>(null);
+  const [isResent, setIsResent] = useState(false);
 
   async function requestCode(address: string) {
     const response = await api.requestCode(address);
     setEmail(address);
+    setIsResent(requestId !== null);
     setRequestId(response.requestId);
   }
 
@@ -49,6 +51,7 @@ export function Welcome() {
             key={requestId}
             email={email}
             requestId={requestId}
+            isResent={isResent}
             onResend={() => requestCode(email)}
             onChangeEmail={() => setRequestId(null)}
           />

@@ -6,10 +6,10 @@ import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { describeApiError } from '@/components/ui/describeApiError';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { useAppStore } from '@/context/StoreContext';
-import { useToast } from '@/context/ToastContext';
 import { isValidCode, normalizeCode } from '@/rules/signIn';
 
 const codeFormSchema = object({
@@ -21,13 +21,13 @@ const codeFormSchema = object({
 type CodeFormProps = {
   email: string;
   requestId: string;
+  isResent: boolean;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
 };
 
-export function CodeForm({ email, requestId, onResend, onChangeEmail }: CodeFormProps) {
+export function CodeForm({ email, requestId, isResent, onResend, onChangeEmail }: CodeFormProps) {
   const { api, actions } = useAppStore();
-  const { showToast } = useToast();
   const form = useFormik({
     initialValues: { code: '' },
     validationSchema: codeFormSchema,
@@ -40,9 +40,8 @@ export function CodeForm({ email, requestId, onResend, onChangeEmail }: CodeForm
       }
     },
   });
-  const [resendCode, isResending] = useAsyncAction(
-    () => onResend().then(() => showToast('A new code is on its way.')),
-    (error) => form.setFieldError('code', describeApiError(error)),
+  const [resendCode, isResending] = useAsyncAction(onResend, (error) =>
+    form.setFieldError('code', describeApiError(error)),
   );
 
   async function changeCode(code: string) {
@@ -55,6 +54,8 @@ export function CodeForm({ email, requestId, onResend, onChangeEmail }: CodeForm
       <AppText centered>
         I sent a code to <AppText variant="strong">{email}</AppText>. It works for 10 minutes.
       </AppText>
+      {/* A toast would be hidden behind the keyboard. */}
+      {isResent && <Notice message="A new code is on its way." />}
       <TextField
         label="Six-digit code"
         icon={HashIcon}
