@@ -39,6 +39,7 @@ export function SessionPhoto({
       {typeof uri === 'string' && (
         <Image
           source={uri}
+          accessible={label !== undefined}
           accessibilityLabel={label}
           contentFit={contentFit}
           // A disk cache would keep a copy after the session is deleted.

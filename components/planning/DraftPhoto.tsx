@@ -14,6 +14,7 @@ export function DraftPhoto({ uri, tags }: DraftPhotoProps) {
     <View style={[styles.frame, { backgroundColor: colors.field }]}>
       <Image
         source={uri}
+        accessible
         accessibilityLabel="Your photo"
         cachePolicy="none"
         style={StyleSheet.absoluteFill}

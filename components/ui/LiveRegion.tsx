@@ -12,5 +12,6 @@ export function LiveRegion({ message, ...viewProps }: LiveRegionProps) {
     }
   }, [message]);
 
-  return <View aria-live="polite" {...viewProps} />;
+  // `aria-live` does not prevent view flattening, and Android announces nothing for a flattened view.
+  return <View aria-live="polite" collapsable={false} {...viewProps} />;
 }
