@@ -1,5 +1,5 @@
 import { Button } from '@rneui/themed';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { IconComponent } from '@/components/icons';
 import { useColors } from '@/context/ThemeContext';
@@ -55,8 +55,8 @@ export function AppButton({
 }
 
 const styles = StyleSheet.create({
-  // The default, hidden, clips the keyboard focus ring.
-  container: { overflow: 'visible' },
+  // Clipping rounds the corners of Android's ripple. Elsewhere it would hide the keyboard focus ring.
+  container: { overflow: Platform.OS === 'android' ? 'hidden' : 'visible' },
   title: { flexShrink: 1, fontSize: 17 },
   disabled: { opacity: 0.5 },
 });
