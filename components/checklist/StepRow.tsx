@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FlatCard } from '@/components/ui/FlatCard';
 import { MIN_TARGET_SIZE } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSessionId, useSessionValue } from '@/context/SessionContext';
+import { useSessionValue } from '@/context/SessionContext';
 import { useColors } from '@/context/ThemeContext';
 
 import { CHECK_SIZE, StepCheck } from './StepCheck';
@@ -21,7 +21,6 @@ type StepRowProps = { stepId: string };
 /** Keeps its size when ticked, so the rows below never move. */
 export const StepRow = memo(function StepRow({ stepId }: StepRowProps) {
   const colors = useColors();
-  const sessionId = useSessionId();
   const step = useSessionValue((session) => session.steps.find(({ id }) => id === stepId));
   // The check is painted first, and the buttons change in the next render.
   const deferredStep = useDeferredValue(step);
