@@ -1,14 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { CAMERA_FEED_PATHS, createLaunchOptions } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { measureImageDifference } from './support/images';
 
+const PIXEL_RATIO = 3;
+
 test.use({
   launchOptions: createLaunchOptions(CAMERA_FEED_PATHS.grid),
-  deviceScaleFactor: 3,
+  deviceScaleFactor: PIXEL_RATIO,
   contextOptions: { reducedMotion: 'reduce' },
 });
 
@@ -19,6 +22,20 @@ const BEFORE_SIZES = {
   'landscape 16:9': { width: 1200, height: 675 },
 };
 const MAX_DIFFERENCE = 6;
+
+/** An element screenshot would round outward to whole CSS pixels, and include the background. */
+async function captureViewfinder(page: Page, overlayOpacity: number) {
+  const { x, y, width, height } = await page.getByTestId('viewfinder').boundingBox();
+  const screenshot = await page.screenshot({
+    style: `[data-testid="before-overlay"] { opacity: ${overlayOpacity} !important }`,
+  });
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map(
+    (edge) => Math.round(edge) * PIXEL_RATIO,
+  );
+  return sharp(screenshot)
+    .extract({ left, top, width: right - left, height: bottom - top })
+    .toBuffer();
+}
 
 test('the comparison detects a shift of 1% of the width', async () => {
   const cropGrid = (left: number) =>
@@ -40,12 +57,8 @@ for (const [shape, size] of Object.entries(BEFORE_SIZES)) {
     await app.createList({ file: before });
     await app.pressButton('After photo');
     await app.waitForCamera();
-    const captureViewfinder = (opacity: number) =>
-      page
-        .getByTestId('viewfinder')
-        .screenshot({ style: `[data-testid="before-overlay"] { opacity: ${opacity} !important }` });
-    const overlayImage = await captureViewfinder(1);
-    const previewImage = await captureViewfinder(0);
+    const overlayImage = await captureViewfinder(page, 1);
+    const previewImage = await captureViewfinder(page, 0);
 
     const upload = page.waitForRequest((request) => request.method() === 'PUT');
     await app.takePhoto();
