@@ -2,7 +2,12 @@
 // separate records: a text edit cannot undo a tick, and a tag edit cannot drop a photo.
 import { z } from 'zod';
 
-import { MAX_PHOTO_EDGE_PIXELS, MAX_TAG_COUNT, MAX_TAG_LENGTH } from './limits';
+import {
+  MAX_PHOTO_EDGE_PIXELS,
+  MAX_PLANNED_STEP_COUNT,
+  MAX_TAG_COUNT,
+  MAX_TAG_LENGTH,
+} from './limits';
 import { overwhelmLevelSchema, plannedStepSchema, planSchema } from './plan';
 
 /** Milliseconds since the Unix epoch, within the range of `Date`. */
@@ -46,6 +51,8 @@ const planRecordSchema = stampedSchema.extend({
   level: overwhelmLevelSchema,
   scene: planSchema.shape.scene,
   notice: planSchema.shape.notice,
+  /** The steps as planned, so that a higher level does not repeat a deleted or reworded one. */
+  stepTexts: z.array(plannedStepSchema.shape.text).max(MAX_PLANNED_STEP_COUNT),
 });
 
 const stepRecordSchema = stampedSchema.extend({

@@ -62,8 +62,8 @@ export function CameraScreen({
     const picture = await cameraRef.current
       ?.takePictureAsync({ imageType: 'jpg', quality: 0.92, shutterSound: false, exif: true })
       .catch(() => showToast(SHUTTER_FAILED_MESSAGE));
-    if (picture)
-      await onPhoto({ uri: picture.uri, cameraZoom: zoom }, getViewfinderRotation(picture));
+    if (!picture) return;
+    await onPhoto({ uri: picture.uri, cameraZoom: zoom }, getViewfinderRotation(picture));
   }, showPhotoError);
 
   const [pickPhoto, isPicking] = useAsyncAction(async () => {

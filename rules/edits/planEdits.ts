@@ -10,7 +10,7 @@ import { hasBonus } from '@/rules/rewards';
 import { getNextOrder, sortSteps } from '@/rules/stepOrder';
 import { hasUserWork } from '@/rules/visibleSteps';
 import type { PlanRequest } from '@/types/api/planner';
-import type { Plan } from '@/types/plan';
+import type { Plan, PlannedStep } from '@/types/plan';
 import type { RecordDraft, SessionRecords, StepRecord } from '@/types/records';
 
 import { createStepDraft } from './stepEdits';
@@ -33,7 +33,7 @@ export function getPendingPlanRequest(records: SessionRecords): PlanRequest | nu
 
   const plan = findCurrentPlan(records);
   if (plan && (plan.level >= level || plan.scene !== 'mess')) return null;
-  return { photoId, level, existingSteps: listPlannedSteps(records).map((step) => step.text) };
+  return { photoId, level, existingSteps: plan?.stepTexts ?? [] };
 }
 
 /** Derived, so a repeated request or a second device creates the same steps. */
@@ -41,19 +41,26 @@ function getPlannedStepId({ photoId, level }: PlanRequest, index: number): strin
   return `${photoId.slice(-8)}-${level}-${index}`;
 }
 
-function createPlannedStepDrafts(records: SessionRecords, request: PlanRequest, plan: Plan) {
+/** Truncates to the level's maximum, keeping quick steps first. */
+function selectNewSteps(records: SessionRecords, { level }: PlanRequest, plan: Plan) {
+  const capacity = STEP_COUNT_BY_LEVEL[level].max - listPlannedSteps(records).length;
+  return sortSteps(plan.steps).slice(0, Math.max(capacity, 0));
+}
+
+function createPlannedStepDrafts(
+  records: SessionRecords,
+  request: PlanRequest,
+  steps: PlannedStep[],
+) {
   if (isStepIdUsed(records, getPlannedStepId(request, 0))) return [];
-  const capacity = STEP_COUNT_BY_LEVEL[request.level].max - listPlannedSteps(records).length;
-  return sortSteps(plan.steps)
-    .slice(0, Math.max(capacity, 0))
-    .map((step, index) =>
-      createStepDraft(step, {
-        stepId: getPlannedStepId(request, index),
-        order: getNextOrder(records, step.effort) + index,
-        source: 'ai',
-        photoId: request.photoId,
-      }),
-    );
+  return steps.map((step, index) =>
+    createStepDraft(step, {
+      stepId: getPlannedStepId(request, index),
+      order: getNextOrder(records, step.effort) + index,
+      source: 'ai',
+      photoId: request.photoId,
+    }),
+  );
 }
 
 /** Starter steps disappear when the plan arrives, except those that the user has worked on. */
@@ -70,9 +77,11 @@ export function addPlan(records: SessionRecords, request: PlanRequest, plan: Pla
   if (pendingRequest?.photoId !== photoId || pendingRequest.level !== level) return [];
 
   const scene = findCurrentPlan(records)?.scene ?? plan.scene;
+  const newSteps = selectNewSteps(records, request, plan);
+  const stepTexts = [...pendingRequest.existingSteps, ...newSteps.map((step) => step.text)];
   return [
-    { type: 'plan', photoId, level, scene, notice: plan.notice },
+    { type: 'plan', photoId, level, scene, notice: plan.notice, stepTexts },
     ...retainUsedStarterSteps(records),
-    ...createPlannedStepDrafts(records, request, plan),
+    ...createPlannedStepDrafts(records, request, newSteps),
   ];
 }

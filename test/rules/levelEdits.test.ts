@@ -80,6 +80,14 @@ test("a level above the plan's requests further steps", () => {
   expect(getPendingPlanRequest(applyLevel(records, 4))).toMatchObject({ level: 4, existingSteps });
 });
 
+test('a request for further steps excludes a step that the user deleted', () => {
+  const [step] = viewSession(records).steps;
+
+  const raised = applyLevel(editRecords(records, deleteStep(records, step.id, NOW)), 4);
+
+  expect(getPendingPlanRequest(raised).existingSteps).toContain(step.text);
+});
+
 test('a session completed while more steps were pending requests none', () => {
   const completed = applyTicks(applyLevel(records, 4), listStepIds(records));
 

@@ -248,7 +248,14 @@ describe('entitlement', () => {
   test('a plan record written by the client does not begin a session', async () => {
     await setStatus('none');
     session = await device.createSession();
-    const plan = { type: 'plan', photoId: session.photoId, level: 1, scene: 'mess', notice: null };
+    const plan = {
+      type: 'plan',
+      photoId: session.photoId,
+      level: 1,
+      scene: 'mess',
+      notice: null,
+      stepTexts: [],
+    };
     await device.pushDrafts(session.sessionId, [plan]);
     expectApiError(await device.requestSplit(session), 'subscription_required');
   });

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_SPLIT_CHILD_COUNT, MIN_SPLIT_CHILD_COUNT } from '@/types/limits';
+import {
+  MAX_PLANNED_STEP_COUNT,
+  MAX_SPLIT_CHILD_COUNT,
+  MIN_SPLIT_CHILD_COUNT,
+} from '@/types/limits';
 import { overwhelmLevelSchema, plannedStepSchema } from '@/types/plan';
 import { stepIdSchema } from '@/types/records';
 
@@ -9,7 +13,7 @@ export const planRequestSchema = z.object({
   photoId: z.uuid(),
   level: overwhelmLevelSchema,
   /** Texts of the steps already planned from this photo. They count towards the level's total. */
-  existingSteps: z.array(plannedStepSchema.shape.text).max(100),
+  existingSteps: z.array(plannedStepSchema.shape.text).max(MAX_PLANNED_STEP_COUNT),
 });
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 
