@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { FuzzCounter } from '@/components/cheer/FuzzCounter';
 import { formatSessionTitle } from '@/components/sessions/sessionLabels';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -16,8 +14,7 @@ function describeRemainingTime({ plan, status, steps }: Session): string | undef
 type ChecklistBarProps = { title?: string };
 
 export function ChecklistBar({ title }: ChecklistBarProps) {
-  // The ticked row is painted first, and the totals follow.
-  const session = useDeferredValue(useSession());
+  const session = useSession();
   return (
     <ScreenBar
       title={title ?? formatSessionTitle(session)}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverflowIcon } from '@/components/icons';
@@ -12,7 +11,7 @@ import type { Step } from '@/types/session';
 type StepMenuButtonProps = { step: Step };
 
 /** A done step has no menu, but keeps its space so that its text does not reflow. */
-export const StepMenuButton = memo(function StepMenuButton({ step }: StepMenuButtonProps) {
+export function StepMenuButton({ step }: StepMenuButtonProps) {
   const navigation = useNavigation<AppNavigation>();
   const sessionId = useSessionId();
   return (
@@ -27,7 +26,7 @@ export const StepMenuButton = memo(function StepMenuButton({ step }: StepMenuBut
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   slot: { width: MIN_TARGET_SIZE },

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -22,11 +22,9 @@ type StepRowProps = { stepId: string };
 export const StepRow = memo(function StepRow({ stepId }: StepRowProps) {
   const colors = useColors();
   const step = useSessionValue((session) => session.steps.find(({ id }) => id === stepId));
-  // The check is painted first, and the buttons change in the next render.
-  const deferredStep = useDeferredValue(step);
   const toggleStep = useToggleStep();
   const checkRef = useRef<View>(null);
-  if (!step || !deferredStep) return null;
+  if (!step) return null;
 
   const doneStyle = { backgroundColor: colors.quickSurface, borderColor: colors.quickSurface };
   return (
@@ -43,11 +41,11 @@ export const StepRow = memo(function StepRow({ stepId }: StepRowProps) {
             {step.text}
           </AppText>
         </Touchable>
-        <StepMenuButton step={deferredStep} />
+        <StepMenuButton step={step} />
       </View>
       <View style={styles.bottomLine}>
         <StepEffort effort={step.effort} minutes={step.minutes} />
-        <TooHardButton step={deferredStep} />
+        <TooHardButton step={step} />
       </View>
     </FlatCard>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +12,7 @@ import { useSplitStep } from './useSplitStep';
 type TooHardButtonProps = { step: Step };
 
 /** While the step is done or being split, the hidden label still reserves the button's size. */
-export const TooHardButton = memo(function TooHardButton({ step }: TooHardButtonProps) {
+export function TooHardButton({ step }: TooHardButtonProps) {
   const colors = useColors();
   const [splitStep, isSplitting] = useSplitStep();
 
@@ -50,7 +49,7 @@ export const TooHardButton = memo(function TooHardButton({ step }: TooHardButton
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },

@@ -19,7 +19,7 @@ export function FullScreenConfetti() {
     >
       <View style={styles.field}>
         <ConfettiCannon
-          count={80}
+          count={60}
           colors={CONFETTI_COLORS}
           origin={{ x: width / 2, y: 0 }}
           explosionSpeed={450}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -15,10 +14,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 type ProgressRingProps = { doneCount: number; totalCount: number };
 
-export const ProgressRing = memo(function ProgressRing({
-  doneCount,
-  totalCount,
-}: ProgressRingProps) {
+export function ProgressRing({ doneCount, totalCount }: ProgressRingProps) {
   const colors = useColors();
   const dashOffset = CIRCUMFERENCE * (1 - doneCount / Math.max(totalCount, 1));
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: withTiming(dashOffset) }));
@@ -46,7 +42,7 @@ export const ProgressRing = memo(function ProgressRing({
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
