@@ -1,4 +1,4 @@
-import { GalleryBrowser } from '@/components/gallery/GalleryBrowser';
+import { FilteredGallery } from '@/components/gallery/FilteredGallery';
 import { CameraIcon } from '@/components/icons';
 import { useStartSession } from '@/components/sessions/useStartSession';
 import { TuftMessage } from '@/components/tuft/TuftMessage';
@@ -18,7 +18,7 @@ export function Gallery() {
   if (sessions?.length !== 0) {
     return (
       <Screen header={header}>
-        {sessions ? <GalleryBrowser sessions={sessions} /> : <LoadingIndicator />}
+        {sessions ? <FilteredGallery sessions={sessions} /> : <LoadingIndicator />}
       </Screen>
     );
   }

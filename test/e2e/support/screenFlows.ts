@@ -1,4 +1,4 @@
-// Between them these flows reach every screen and state. Each calls `inspectScreen` on arrival.
+// Between them these flows reach every screen. Each calls `inspectScreen` on arrival.
 import type { AppDriver } from './AppDriver';
 import { ROOM_PATHS } from './browser';
 import { delayNextPlan, failNextPlan, overrideNextPlan } from './planRoutes';
@@ -140,10 +140,30 @@ async function visitSettings(app: AppDriver, inspectScreen: InspectScreen) {
   await inspectScreen('delete-account', 'Delete your account?');
 }
 
+async function visitRecovery(app: AppDriver, inspectScreen: InspectScreen) {
+  await app.signIn();
+  await app.createList();
+  await app.page.request.delete('/v1/account/data', {
+    headers: { Authorization: `Bearer ${app.token}` },
+  });
+  // Returning to the foreground starts a sync.
+  await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await inspectScreen('deleted-session', 'This session was deleted');
+  await app.addSampleSessions(1);
+  await app.getText('Recent').waitFor();
+  await app.getButton('Gallery').evaluate((button: HTMLElement) => {
+    // The Gallery groups by month, so its render throws.
+    delete Date.prototype.getMonth;
+    button.click();
+  });
+  await inspectScreen('error', 'Carry on');
+}
+
 export const SCREEN_FLOWS = {
   'sign-in': visitSignIn,
   planning: visitPlanning,
   checklist: visitChecklist,
   gallery: visitGallery,
   settings: visitSettings,
+  recovery: visitRecovery,
 };

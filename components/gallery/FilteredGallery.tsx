@@ -10,9 +10,9 @@ import { NoMatches } from './NoMatches';
 import { PlaceTimeline } from './PlaceTimeline';
 import { TagFilter } from './TagFilter';
 
-type GalleryBrowserProps = { sessions: SessionSummary[] };
+type FilteredGalleryProps = { sessions: SessionSummary[] };
 
-export function GalleryBrowser({ sessions }: GalleryBrowserProps) {
+export function FilteredGallery({ sessions }: FilteredGalleryProps) {
   const [tab, setTab] = useState<GalleryTab>(() => (sessions.some(isSavedPair) ? 'pairs' : 'all'));
   const [requestedTag, setRequestedTag] = useState<string | null>(null);
   const tags = useMemo(() => listSessionTags(sessions), [sessions]);
