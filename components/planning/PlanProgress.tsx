@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 140,
     maxHeight: 420,
-    marginBottom: -TUFT_SIZE * 0.7,
+    marginBottom: -TUFT_SIZE / 2,
     borderRadius: RADII.card,
     overflow: 'hidden',
   },

@@ -19,8 +19,9 @@ export function TextField({ label, icon: Icon, error, ...inputProps }: TextField
       <Input
         aria-label={label}
         leftIcon={<Icon size={20} color={colors.secondary} />}
-        inputStyle={inputProps.multiline && styles.multilineInput}
-        leftIconContainerStyle={inputProps.multiline && styles.multilineIcon}
+        // Arrays, because an undefined style replaces the theme's instead of merging with it.
+        inputStyle={[inputProps.multiline && styles.multilineInput]}
+        leftIconContainerStyle={[inputProps.multiline && styles.multilineIcon]}
         {...inputProps}
       />
       <LiveRegion message={error}>
