@@ -1,3 +1,5 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+
 import type { SessionSummary } from '@/types/session';
 
 import { deduplicateTags, getTagKey } from './tags';
@@ -20,20 +22,14 @@ export function filterByTag(sessions: SessionSummary[], tag: string | null): Ses
   return sessions.filter((session) => session.tags.map(getTagKey).includes(tagKey));
 }
 
-function getMonthKey(time: number): string {
-  const date = new Date(time);
-  return `${date.getFullYear()}-${date.getMonth()}`;
-}
-
-/** A heading row for each local month, followed by its sessions in rows of `columnCount`. */
+/** A heading for each local month, then its sessions in rows. `sessions` is newest first. */
 export function buildGalleryRows(sessions: SessionSummary[], columnCount: number): GalleryRow[] {
   const rows: GalleryRow[] = [];
-  let currentMonthKey = '';
+  let monthStart = Infinity;
   for (const session of sessions) {
-    const monthKey = getMonthKey(session.createdAt);
-    if (monthKey !== currentMonthKey) {
-      rows.push({ type: 'month', key: monthKey, time: session.createdAt });
-      currentMonthKey = monthKey;
+    if (session.createdAt < monthStart) {
+      monthStart = startOfMonth(session.createdAt).getTime();
+      rows.push({ type: 'month', key: String(monthStart), time: monthStart });
     }
     const lastRow = rows.at(-1);
     if (lastRow?.type === 'sessions' && lastRow.sessions.length < columnCount) {

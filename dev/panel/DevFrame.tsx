@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ThemeProvider } from '@/context/ThemeContext';
 import { devSettings } from '@/dev/devSettings';
 
 import { DevPanel, type DevPanelProps } from './DevPanel';
@@ -19,7 +20,9 @@ export function DevFrame({
   return (
     <View style={[styles.frame, isDesktop && styles.desktop]}>
       <View style={isDesktop ? styles.sidePanel : styles.topPanel}>
-        <DevPanel {...panelProps} collapsible={!isDesktop} />
+        <ThemeProvider scheme="light">
+          <DevPanel {...panelProps} collapsible={!isDesktop} />
+        </ThemeProvider>
       </View>
       <View style={isDesktop ? styles.phone : styles.fill}>{children}</View>
     </View>

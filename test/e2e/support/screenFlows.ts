@@ -152,7 +152,7 @@ async function visitRecovery(app: AppDriver, inspectScreen: InspectScreen) {
   await app.addSampleSessions(1);
   await app.getText('Recent').waitFor();
   await app.getButton('Gallery').evaluate((button: HTMLElement) => {
-    // The Gallery groups by month, so its render throws.
+    // The Gallery formats month names, so its render throws.
     delete Date.prototype.getMonth;
     button.click();
   });
