@@ -69,6 +69,12 @@ export function listPhotoIds(records: SessionRecords): string[] {
   return listRecords(records, 'photo').map((photo) => photo.photoId);
 }
 
+/** The photos that a retake or a deletion left without a record. */
+export function listRemovedPhotoIds(previous: SessionRecords, current: SessionRecords): string[] {
+  const currentPhotoIds = listPhotoIds(current);
+  return listPhotoIds(previous).filter((photoId) => !currentPhotoIds.includes(photoId));
+}
+
 /** The plan of the current before photo. A retake outdates the stored plan. */
 export function findCurrentPlan(records: SessionRecords): RecordOfType<'plan'> | undefined {
   const plan = findRecord(records, 'plan');

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { canStartSession } from '@/rules/entitlement';
-import { isSessionDeleted, listPhotoIds } from '@/rules/records';
+import { isSessionDeleted, listRemovedPhotoIds } from '@/rules/records';
 import { getSessionFuzz } from '@/rules/rewards';
 import { getEntitlement } from '@/server/accounts/users';
 import type { Transaction } from '@/server/db/database';
@@ -9,7 +9,6 @@ import type { UserRow } from '@/server/db/schema';
 import { deletePhoto } from '@/server/photos/photoRows';
 import { deleteResults } from '@/server/planning/plannerResults';
 import type { SyncRequest } from '@/types/api/sync';
-import type { SessionRecords } from '@/types/records';
 
 import { mergePush } from './mergePush';
 import { findSession, upsertSession } from './sessionRows';
@@ -23,11 +22,6 @@ export type PushResult = {
   knownSequences: number[];
   hasQueuedCleanups: boolean;
 };
-
-function listRemovedPhotoIds(previous: SessionRecords, current: SessionRecords): string[] {
-  const currentPhotoIds = listPhotoIds(current);
-  return listPhotoIds(previous).filter((photoId) => !currentPhotoIds.includes(photoId));
-}
 
 /** Writes the pushed sessions. The caller holds the user's lock and saves the new totals. */
 export async function pushSessions(

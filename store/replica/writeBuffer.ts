@@ -1,4 +1,4 @@
-import { listPhotoIds } from '@/rules/records';
+import { listRemovedPhotoIds } from '@/rules/records';
 import { writeAccountEntry } from '@/storage/accountEntries';
 import type { AccountEntries, LocalSession } from '@/storage/formats';
 import type { SessionRepository } from '@/storage/sessionRepository';
@@ -47,8 +47,8 @@ export function createWriteBuffer(
     /** The files of the photos that only `previous` refers to are deleted once `next` is stored. */
     addSession(previous: LocalSession, next: LocalSession): void {
       sessionsById.set(next.id, next);
-      for (const photoId of listPhotoIds(previous.records)) {
-        if (!listPhotoIds(next.records).includes(photoId)) obsoletePhotoIds.add(photoId);
+      for (const photoId of listRemovedPhotoIds(previous.records, next.records)) {
+        obsoletePhotoIds.add(photoId);
       }
     },
     addEntry<Name extends keyof AccountEntries>(name: Name, data: AccountEntries[Name]): void {
